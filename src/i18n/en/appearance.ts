@@ -1,0 +1,3 @@
+export const appearance = {
+  title: 'Icon and tint',
+};

@@ -1,0 +1,3 @@
+export const deleteAll = {
+  title: 'Delete all data',
+};

@@ -1,0 +1,4 @@
+export const photos = {
+  count_one: '{{count}} photo',
+  count_other: '{{count}} photos',
+};

@@ -1,0 +1,3 @@
+export const placeForm = {
+  title: 'New place',
+};

@@ -1,0 +1,6 @@
+/** Plaintext storage for settings and queues. It never holds a secret. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,6 @@
+export interface Locale {
+  /** A BCP 47 tag such as `en-GB`. */
+  getLanguageTag(): string;
+  usesMetricSystem(): boolean;
+  uses24HourClock(): boolean;
+}
