@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { useBottomPadding } from '../hooks/useBottomPadding';
+
+const PADDING_ABOVE_KEYBOARD = 12;
+
+interface ScreenFooterProps {
+  /** Replaces the top border, for example with a progress bar. */
+  divider?: ReactNode;
+}
+
+/** Holds a screen's main buttons and stays above the keyboard. */
+export function ScreenFooter({
+  divider = <View className='h-px bg-border' />,
+  children,
+}: PropsWithChildren<ScreenFooterProps>): ReactNode {
+  const bottomPadding = useBottomPadding();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottomPadding.paddingBottom - PADDING_ABOVE_KEYBOARD }}>
+      <View className='bg-surface' style={bottomPadding}>
+        {divider}
+        <View className='gap-2 px-4 pt-3.5'>{children}</View>
+      </View>
+    </KeyboardStickyView>
+  );
+}

@@ -1,0 +1,18 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+export function Section({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <View className='gap-2 pt-2'>
+      <Text role='heading' variant='overline' color='muted' className='px-1'>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
