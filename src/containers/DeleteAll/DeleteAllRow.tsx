@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// SKELETON
+export function DeleteAllRow(): ReactNode {
+  return null;
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../components/Icon';
+import { Logo } from '../../components/Logo';
+import { Rings } from '../../components/Rings';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Text } from '../../components/Text';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useServices } from '../../hooks/useServices';
+import { useLock } from '../../reducers/LockProvider';
+import { LockNotice } from './components/LockNotice';
+import { UnlockButton } from './components/UnlockButton';
+import { useAutoPrompt } from './hooks/useAutoPrompt';
+import { useIsFirstRun } from './hooks/useIsFirstRun';
+import { selectLockNotice } from './selectLockNotice';
+
+export default function LockScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { backButton } = useServices();
+  const isFirstRun = useIsFirstRun();
+  const notice = selectLockNotice(useLock(), isFirstRun);
+
+  useAutoPrompt(isFirstRun);
+  useBackButton(true, () => backButton.exitApp());
+
+  return (
+    <Screen fill='tint'>
+      <StatusBar barStyle='dark-content' />
+      <View className='h-1/2 shrink items-center justify-end pb-9'>
+        <View>
+          <Rings ringCount={9} innerRadius={84} radiusStep={56} />
+          <Logo size={108} />
+        </View>
+      </View>
+      <ScreenScrollView>
+        <View className='grow items-center gap-0.5'>
+          <Text role='heading' variant='brand' color='black'>
+            {t('common.appName')}
+          </Text>
+          <Text color='black' className='text-center'>
+            {t('lock.tagline')}
+          </Text>
+        </View>
+        {notice && <LockNotice notice={notice} />}
+        <UnlockButton isFirstRun={isFirstRun} />
+        <View className='flex-row items-center justify-center gap-1.5 pb-2'>
+          <Icon icon={Lock} size={14} color='black' />
+          <Text variant='label' color='black' className='shrink'>
+            {t('lock.encrypted')}
+          </Text>
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ScreenProps } from '../../models/routes';
+
+// SKELETON
+export default function SharePassScreen({
+  navigation,
+}: ScreenProps<'SharePass'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('passes.title')} onBack={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { DeletePlaceSheet } from '../../components/DeletePlaceSheet';
+import { MissingPlace } from '../../components/MissingPlace';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import type { ScreenProps } from '../../models/routes';
+import { usePlace } from '../../reducers/PlacesProvider';
+import { ReminderPermissionSheet } from '../Reminders/ReminderPermissionSheet';
+import { PinMovedBanner } from './components/PinMovedBanner';
+import { PlaceActions } from './components/PlaceActions';
+import { PlaceCodes } from './components/PlaceCodes';
+import { PlaceExtras } from './components/PlaceExtras';
+import { PlaceMapCard } from './components/PlaceMapCard';
+
+export default function PlaceDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PlaceDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { placeId, isReminderNew = false } = route.params;
+  const place = usePlace(placeId);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={place?.name}
+        onBack={navigation.goBack}
+        trailing={place && <Badge label={t(`categories.${place.category}`)} />}
+      />
+      <ScreenScrollView>
+        {place ? (
+          <>
+            <PinMovedBanner place={place} />
+            <PlaceCodes place={place} />
+            <PlaceActions
+              place={place}
+              onDelete={() => setIsDeleteSheetOpen(true)}
+            />
+            <PlaceMapCard
+              place={place}
+              onReminderEnabled={() =>
+                navigation.setParams({ isReminderNew: true })
+              }
+            />
+            <PlaceExtras place={place} />
+          </>
+        ) : (
+          <MissingPlace />
+        )}
+      </ScreenScrollView>
+      <DeletePlaceSheet
+        placeId={isDeleteSheetOpen ? placeId : null}
+        onClose={() => setIsDeleteSheetOpen(false)}
+        onDeleted={navigation.goBack}
+      />
+      <ReminderPermissionSheet
+        isRequested={isReminderNew}
+        onClose={() => navigation.setParams({ isReminderNew: false })}
+      />
+    </Screen>
+  );
+}
