@@ -1,0 +1,28 @@
+import {
+  FileTooLargeError,
+  type FileContent,
+  type Files,
+} from '../../src/services/Files';
+
+export class FakeFiles implements Files {
+  /** The file that the user picks next; null cancels the picker. */
+  fileToPick: FileContent | null = null;
+  isSaveCancelled = false;
+  readonly savedFiles: FileContent[] = [];
+
+  async pickFile(maxByteCount: number): Promise<FileContent | null> {
+    const byteCount = this.fileToPick?.bytes.length ?? 0;
+    if (byteCount > maxByteCount) {
+      throw new FileTooLargeError(byteCount, maxByteCount);
+    }
+    return this.fileToPick;
+  }
+
+  async saveFile(file: FileContent): Promise<'saved' | 'cancelled'> {
+    if (this.isSaveCancelled) {
+      return 'cancelled';
+    }
+    this.savedFiles.push(file);
+    return 'saved';
+  }
+}

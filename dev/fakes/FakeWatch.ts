@@ -1,0 +1,36 @@
+import type { ValueStore } from '../../src/core/events/ValueStore';
+import type { WatchPayload } from '../../src/models/companionPayloads';
+import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import type { Watch, WatchStatus } from '../../src/services/Watch';
+import type { FakeSystem } from './FakeSystem';
+
+export class FakeWatch implements Watch {
+  readonly status: ValueStore<WatchStatus>;
+  readonly payload: ValueStore<WatchPayload | null>;
+
+  constructor(private readonly system: FakeSystem) {
+    const { disk } = system;
+    this.status = disk.createStore<WatchStatus>('watch.status', 'ready');
+    this.payload = disk.createStore<WatchPayload | null>('watch.payload', null);
+  }
+
+  async getStatus(): Promise<WatchStatus> {
+    return this.status.getValue();
+  }
+
+  async publishPayload(payload: WatchPayload): Promise<void> {
+    if (this.status.getValue() === 'ready') {
+      this.payload.setValue(payload);
+    }
+  }
+
+  async clearPayload(): Promise<void> {
+    this.payload.setValue(null);
+  }
+
+  onStatusChange(listener: () => void): Unsubscribe {
+    return this.system.appLifecycle.bindToProcess(
+      this.status.subscribe(listener),
+    );
+  }
+}

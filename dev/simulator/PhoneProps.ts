@@ -1,0 +1,5 @@
+import type { FakePhone } from '../fakes/createFakePhone';
+
+export interface PhoneProps {
+  phone: FakePhone;
+}
