@@ -1,0 +1,35 @@
+import { format } from 'node:util';
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+let consoleMessages: string[] = [];
+
+function recordConsoleMessage(...parts: unknown[]) {
+  consoleMessages.push(format(...parts));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date('2027-01-08T09:41:00Z'),
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  });
+  consoleMessages = [];
+  console.error = recordConsoleMessage;
+  console.warn = recordConsoleMessage;
+});
+
+afterEach(() => {
+  if (consoleMessages.length > 0) {
+    throw new Error(`Unexpected console output:\n${consoleMessages[0]}`);
+  }
+});
