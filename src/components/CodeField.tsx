@@ -1,0 +1,100 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { View, type TextInput, type TextInputProps } from 'react-native';
+import { clsx } from 'clsx';
+
+import { useCursorInsertion } from '../hooks/useCursorInsertion';
+import { useFocusWithin } from '../hooks/useFocusWithin';
+import { useServices } from '../hooks/useServices';
+import { CodeKeyRow, requiresFullKeyboard } from './CodeKeyRow';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** Keeps the value out of the keyboard's dictionary and out of autofill. */
+const PRIVATE_INPUT_PROPS: TextInputProps = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  importantForAutofill: 'no',
+  smartInsertDelete: false,
+  spellCheck: false,
+  textContentType: 'none',
+};
+
+/** Only a password input type stops an Android keyboard from learning text. */
+const FULL_KEYBOARD_TYPES = {
+  android: 'visible-password',
+  ios: 'default',
+} as const;
+
+interface CodeFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText: (value: string) => void;
+  /** A field that shares the row with this one; the keys span both. */
+  leading?: ReactNode;
+}
+
+/** A secret's input: a number pad, with door keypad keys while it has focus. */
+export function CodeField({
+  ref,
+  value,
+  onChangeText,
+  leading,
+  className,
+  ...fieldProps
+}: CodeFieldProps): ReactNode {
+  const { platform } = useServices().config;
+  const inputRef = useRef<TextInput>(null);
+  const { hasFocus, focusHandlers } = useFocusWithin();
+  const { insertText, inputProps } = useCursorInsertion(value, onChangeText);
+  const [isFullKeyboard, setIsFullKeyboard] = useState(
+    requiresFullKeyboard(value),
+  );
+  const [hasSwitchedKeyboard, setHasSwitchedKeyboard] = useState(false);
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+
+  // iOS applies a changed `keyboardType` when the input next gains focus.
+  useEffect(() => {
+    if (hasSwitchedKeyboard && platform === 'ios') {
+      inputRef.current?.blur();
+      inputRef.current?.focus();
+    }
+  }, [hasSwitchedKeyboard, isFullKeyboard, platform]);
+
+  return (
+    <View className={clsx('gap-2', className)} {...focusHandlers}>
+      <View className='flex-row flex-wrap gap-2'>
+        {leading}
+        <TextField
+          {...fieldProps}
+          {...PRIVATE_INPUT_PROPS}
+          {...inputProps}
+          ref={inputRef}
+          isMonospace
+          keyboardType={
+            isFullKeyboard ? FULL_KEYBOARD_TYPES[platform] : 'number-pad'
+          }
+          className='grow basis-32'
+        />
+      </View>
+      {hasFocus && (
+        <CodeKeyRow
+          isFullKeyboard={isFullKeyboard}
+          onInsert={character => {
+            insertText(character);
+            inputRef.current?.focus();
+          }}
+          onSwitchKeyboard={() => {
+            setIsFullKeyboard(!isFullKeyboard);
+            setHasSwitchedKeyboard(true);
+          }}
+        />
+      )}
+    </View>
+  );
+}
