@@ -10,7 +10,7 @@ export interface RequestOptions {
 }
 
 /**
- * `unreachable`: timeout, no connection, 429 or 5xx, so a retry can succeed.
+ * `unreachable`: timeout, no connection, 408, 429 or 5xx; a retry can succeed.
  * `refused`: any other 4xx.
  */
 export class RemoteStoreError extends Error {
