@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { TRANSITION_TIMING } from '../styles/motion';
 import { useOpenSheetRegistration } from './SheetHost';
 import { hideToast } from './toast';
@@ -120,13 +121,14 @@ function SheetOverlay({
  * late, so a text field's state must live in a component inside the sheet.
  */
 export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
-  const { isOpen, onClose } = props;
+  // A link can open another screen while the sheet is open.
+  const isOpen = useIsScreenFocused() && props.isOpen;
   const sheetId = useId();
   /** Increases when a closing sheet reopens; null once it has slid out. */
   const [openCount, setOpenCount] = useState<number | null>(null);
   const isClosing = !isOpen && openCount !== null;
 
-  useBackButton(isOpen, onClose);
+  useBackButton(isOpen, props.onClose);
   useOpenSheetRegistration(isOpen);
 
   useEffect(() => {
@@ -153,7 +155,11 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
   }
   return (
     <Portal>
-      <SheetOverlay key={`${sheetId}:${openCount}`} {...props} />
+      <SheetOverlay
+        key={`${sheetId}:${openCount}`}
+        {...props}
+        isOpen={isOpen}
+      />
     </Portal>
   );
 }
