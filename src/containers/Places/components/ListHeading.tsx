@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { saveOrShowError } from '../../../components/toast';
-import { useRuntime } from '../../../hooks/useRuntime';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../../hooks/useSettings';
 
 interface ListHeadingProps {
   /** Null when no filter is active. */
@@ -20,16 +18,12 @@ export function ListHeading({
   canSortByDistance,
 }: ListHeadingProps): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
+  const saveSettings = useSettingsUpdate();
   const { sortOrder } = useSettings();
   const order = t(`places.sortOrder.${sortOrder}`);
 
   function toggleSortOrder(): void {
-    saveOrShowError(() =>
-      settings.updateSettings({
-        sortOrder: sortOrder === 'distance' ? 'name' : 'distance',
-      }),
-    );
+    saveSettings({ sortOrder: sortOrder === 'distance' ? 'name' : 'distance' });
   }
 
   return (
