@@ -1,12 +1,144 @@
-import type { Services } from '../../services/Services';
 import type { CoreState } from '../CoreState';
+import { ValueStore } from '../events/ValueStore';
+import type { VaultEvent } from '../vault/Vault';
+import type { RevisionKey } from './remoteId';
+import { SyncQueue } from './SyncQueue';
+import { SyncScheduler, type SchedulerServices } from './SyncScheduler';
+import { SyncSession, type SessionServices } from './SyncSession';
+import {
+  IDLE_ACTIVITY,
+  type SyncActivity,
+  type SyncProgress,
+  type SyncResult,
+} from './syncStatus';
+import type { Services } from '../../services/Services';
 
-// SKELETON
+/** Lets the screen transition that follows a save finish first. */
+const CHANGE_DELAY_MS = 300;
+
+type EngineServices = SchedulerServices &
+  SessionServices &
+  Pick<Services, 'keyValueStorage'>;
+
+/** Syncs places, codes and photos while the vault is unlocked and sync is on. */
 export class SyncEngine {
-  constructor(
-    readonly services: Omit<Services, 'views'>,
-    readonly state: CoreState,
-  ) {}
+  readonly activity = new ValueStore<SyncActivity>(IDLE_ACTIVITY);
+  readonly queue: SyncQueue;
+  private readonly scheduler: SyncScheduler;
+  private session: SyncSession | null = null;
+  private isEnabled = false;
 
-  startListening(): void {}
+  constructor(
+    private readonly services: EngineServices,
+    private readonly state: Pick<CoreState, 'settings' | 'vault'>,
+  ) {
+    this.queue = new SyncQueue(services.keyValueStorage);
+    this.scheduler = new SyncScheduler(services, () => this.runSync());
+  }
+
+  startListening(): void {
+    this.state.settings.subscribe(() => this.applySettings());
+    this.state.vault.subscribe(event => this.handleVaultEvent(event));
+    this.applySettings();
+  }
+
+  /** Resolves the result of a run that starts after this call. Never rejects. */
+  async runSync(): Promise<SyncResult> {
+    const { session } = this;
+    return session === null
+      ? { outcome: 'cancelled' }
+      : session.enqueueRun(() => this.executeRun(session));
+  }
+
+  /** Cancels the current run, and schedules a new one if sync can run. */
+  restartSession(): void {
+    this.session?.cancelRuns();
+    this.session = null;
+    this.scheduler.stopScheduling();
+    this.activity.setValue(IDLE_ACTIVITY);
+    if (this.isEnabled && this.state.vault.isUnlocked()) {
+      this.session = new SyncSession(this.services, this.state.vault);
+      this.scheduler.startScheduling();
+    }
+  }
+
+  /** Makes the next run treat `revisions` as superseded without reading them. */
+  discardRevisions(revisions: RevisionKey[]): void {
+    this.session?.planner.markAsMerged(revisions);
+  }
+
+  private applySettings(): void {
+    const { isPlus, syncOn } = this.state.settings.getValue();
+    const isEnabled = isPlus && syncOn;
+    if (isEnabled === this.isEnabled) {
+      return;
+    }
+    this.isEnabled = isEnabled;
+    this.restartSession();
+    if (!isEnabled) {
+      this.queue.removeAllIds();
+    }
+  }
+
+  private handleVaultEvent(event: VaultEvent): void {
+    if (!this.isEnabled) {
+      return;
+    }
+    if (event.type !== 'committed') {
+      this.restartSession();
+    } else if (event.source === 'user' && event.placeIds.length > 0) {
+      this.queue.addIds(event.placeIds);
+      this.scheduler.scheduleRun(CHANGE_DELAY_MS);
+    }
+  }
+
+  private async executeRun(session: SyncSession): Promise<SyncResult> {
+    const sequenceNumber = this.queue.getSequenceNumber();
+    this.scheduler.cancelScheduledRun();
+    this.publishProgress(session, { transferCount: 0, percent: 0 });
+
+    const result = await session.syncRecords(progress =>
+      this.publishProgress(session, progress),
+    );
+    if (result.outcome === 'finished' && !session.isCancelled()) {
+      await Promise.all([
+        this.queue.removeIdsThrough(sequenceNumber),
+        this.saveSyncTime(),
+      ]);
+    }
+    if (session.isCancelled()) {
+      return { outcome: 'cancelled' };
+    }
+    this.publishResult(result);
+    return result;
+  }
+
+  private saveSyncTime(): Promise<void> {
+    const lastSyncAt = new Date(this.services.clock.getTime()).toISOString();
+    // The records are synced even if the time cannot be stored.
+    return this.state.settings
+      .updateSettings({ lastSyncAt })
+      .catch(() => undefined);
+  }
+
+  private publishProgress(session: SyncSession, progress: SyncProgress): void {
+    const activity = this.activity.getValue();
+    const hasChanged =
+      progress.percent !== activity.progress?.percent ||
+      progress.transferCount !== activity.progress.transferCount;
+    if (hasChanged && !session.isCancelled()) {
+      this.activity.setValue({ ...activity, progress });
+    }
+  }
+
+  private publishResult(result: SyncResult): void {
+    const failure = result.outcome === 'failed' ? result.failure : null;
+    const report = result.outcome === 'finished' ? result.report : null;
+    this.activity.setValue({ progress: null, failure, report });
+    if (failure === 'unreachable') {
+      this.scheduler.scheduleRetry();
+    } else {
+      this.scheduler.resetBackoff();
+    }
+  }
 }

@@ -1,0 +1,42 @@
+import type { Services } from '../../services/Services';
+import type { Runtime } from '../Runtime';
+import { SYNC_SECRET_BYTE_COUNT } from './syncKey';
+
+type SetupServices = Pick<Services, 'cryptography' | 'syncedKeychain'>;
+
+/** A null `lastSyncAt` shows "Sync pending" until the first run finishes. */
+const ENABLED_SETTINGS = { syncOn: true, lastSyncAt: null };
+
+/** Turns sync on if the synced keychain has a secret. Resolves whether it has. */
+export async function enableSyncWithStoredSecret(
+  { syncedKeychain }: Pick<Services, 'syncedKeychain'>,
+  { settings }: Pick<Runtime, 'settings'>,
+): Promise<boolean> {
+  if ((await syncedKeychain.readSyncSecret()) === null) {
+    return false;
+  }
+  await settings.updateSettings(ENABLED_SETTINGS);
+  return true;
+}
+
+/** Turns sync on, and creates a secret if the synced keychain has none. */
+export async function enableSync(
+  services: SetupServices,
+  runtime: Pick<Runtime, 'settings' | 'sync'>,
+): Promise<void> {
+  if (!(await enableSyncWithStoredSecret(services, runtime))) {
+    const secret = services.cryptography.getRandomBytes(SYNC_SECRET_BYTE_COUNT);
+    await enableSyncWithSecret(services, runtime, secret);
+  }
+}
+
+/** Turns sync on with `secret`, which replaces the synced keychain's. */
+export async function enableSyncWithSecret(
+  { syncedKeychain }: Pick<Services, 'syncedKeychain'>,
+  { settings, sync }: Pick<Runtime, 'settings' | 'sync'>,
+  secret: Uint8Array,
+): Promise<void> {
+  await syncedKeychain.writeSyncSecret(secret);
+  sync.restartSession();
+  await settings.updateSettings(ENABLED_SETTINGS);
+}
