@@ -10,7 +10,10 @@ export type DeletionScope = 'thisPhone' | 'everyDevice';
  * user can repeat a deletion that failed or was interrupted.
  */
 export async function deleteAllData(
-  runtime: Pick<Runtime, 'passes' | 'settings' | 'sync' | 'vault' | 'vaultLock'>,
+  runtime: Pick<
+    Runtime,
+    'passes' | 'settings' | 'sync' | 'vault' | 'vaultLock'
+  >,
   scope: DeletionScope,
 ): Promise<void> {
   const { passes, settings, sync, vaultLock } = runtime;

@@ -1,3 +1,4 @@
+import type { Services } from '../../services/Services';
 import type { CoreState } from '../CoreState';
 import { ValueStore } from '../events/ValueStore';
 import type { VaultEvent } from '../vault/Vault';
@@ -11,7 +12,6 @@ import {
   type SyncProgress,
   type SyncResult,
 } from './syncStatus';
-import type { Services } from '../../services/Services';
 
 /** Lets the screen transition that follows a save finish first. */
 const CHANGE_DELAY_MS = 300;

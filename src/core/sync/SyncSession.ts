@@ -73,7 +73,10 @@ export class SyncSession {
       return { outcome: 'finished', report };
     } catch (error) {
       const isRemote = error instanceof RemoteStoreError;
-      return { outcome: 'failed', failure: isRemote ? error.reason : 'storage' };
+      return {
+        outcome: 'failed',
+        failure: isRemote ? error.reason : 'storage',
+      };
     }
   }
 
@@ -88,7 +91,15 @@ export class SyncSession {
     }
     const listing = await store.fetchListing();
     const pool = new RequestPool(this.services, signal);
-    const context = { vault, store, listing, planner, pool, signal, onProgress };
+    const context = {
+      vault,
+      store,
+      listing,
+      planner,
+      pool,
+      signal,
+      onProgress,
+    };
     return new SyncRun(context).reconcileRecords();
   }
 }

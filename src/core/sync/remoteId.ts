@@ -5,7 +5,7 @@ import { ID_LENGTH } from '../vault/createId';
 export const SYNCED_TYPES: RecordType[] = ['place', 'code', 'photo'];
 
 const REMOTE_ID_PATTERN = new RegExp(
-  `^(${SYNCED_TYPES.join('|')})-(.+)-(.{${ID_LENGTH}})$`,
+  `^(${SYNCED_TYPES.join('|')})-(.{${ID_LENGTH}})-(.{${ID_LENGTH}})$`,
 );
 
 export interface RevisionKey extends RecordKey {

@@ -59,6 +59,9 @@ function splitSections(bytes: Uint8Array): Uint8Array[] {
 export function decodePayload(bytes: Uint8Array): SyncPayload {
   const [json, thumbnail, image] = splitSections(bytes);
   const record = parseVaultRecord(JSON.parse(decodeUtf8(json)));
+  if (record === null) {
+    throw new Error('Invalid sync payload: the record failed validation');
+  }
   return isLivePhoto(record)
     ? { record, photoData: { thumbnail, image } }
     : { record };
