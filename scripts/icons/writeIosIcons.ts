@@ -14,8 +14,8 @@ const WATCH_CATALOG = 'ios/DoorpinWatch/Assets.xcassets';
 const WIDGET_CATALOG = 'ios/DoorpinWidget/Assets.xcassets';
 
 const APP_ICON_PIXEL_SIZE = 1024;
-const LAUNCH_LOGO_POINT_SIZE = 96;
-const WIDGET_LOGO_POINT_SIZE = 40;
+const LAUNCH_LOGO_POINT_SIZE = 108;
+const WIDGET_LOGO_POINT_SIZE = 34;
 const DISPLAY_SCALES = [1, 2, 3];
 
 function renderMark(
