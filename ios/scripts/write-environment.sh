@@ -8,5 +8,5 @@ output_file="$root_directory/ios/Config/Environment.xcconfig"
 converter="$root_directory/node_modules/react-native-config/ios/ReactNativeConfig/BuildXCConfig.rb"
 
 ruby "$converter" "$root_directory" "$output_file"
-version=$(ruby -rjson -e 'puts JSON.parse(ARGF.read).fetch("version")' "$root_directory/package.json")
+version=$(ruby -EUTF-8 -rjson -e 'puts JSON.parse(ARGF.read).fetch("version")' "$root_directory/package.json")
 echo "MARKETING_VERSION=$version" >>"$output_file"
