@@ -1,19 +1,115 @@
+import type { VaultRecord } from '../../models/record';
 import type { Services } from '../../services/Services';
 import type { CoreState } from '../CoreState';
+import type { Vault } from '../vault/Vault';
+import { waitUntilUnlocked } from '../vault/waitUntilUnlocked';
+import { buildPass, PassRequestError, type PassRequest } from './buildPass';
+import { updateGuestPass } from './localPasses';
+import { PassNamespaces } from './PassNamespaces';
+import { PassReconciler } from './PassReconciler';
+import { listActivePasses } from './passStatus';
 
-// SKELETON
+type PassServices = Pick<
+  Services,
+  | 'appLifecycle'
+  | 'clock'
+  | 'createRemoteStore'
+  | 'cryptography'
+  | 'keychain'
+  | 'keyValueStorage'
+  | 'network'
+>;
+
+function canEndPass(record: VaultRecord): boolean {
+  if (record.isDeleted) {
+    return record.type === 'place' || record.type === 'code';
+  }
+  return record.type === 'code' && record.expiresAt !== null;
+}
+
+/** Creates and revokes this phone's guest passes. */
 export class PassManager {
+  private readonly vault: Vault;
+  private readonly namespaces: PassNamespaces;
+  private readonly reconciler: PassReconciler;
+
   constructor(
-    readonly services: Omit<Services, 'views'>,
-    readonly state: CoreState,
-  ) {}
-
-  startListening(): void {}
-
-  countActivePasses(_placeId: string): number {
-    return 0;
+    private readonly services: PassServices,
+    { vault }: Pick<CoreState, 'vault'>,
+  ) {
+    this.vault = vault;
+    this.namespaces = new PassNamespaces(services);
+    this.reconciler = new PassReconciler(services, vault, this.namespaces);
   }
 
-  /** Resolves once the deletion of this phone's pass namespace is durably queued. */
-  async revokeAllPasses(): Promise<void> {}
+  startListening(): void {
+    const { appLifecycle, network } = this.services;
+    const { reconciler } = this;
+    this.vault.subscribe(event => {
+      if (
+        event.type === 'unlocked' ||
+        (event.type === 'committed' && event.records.some(canEndPass))
+      ) {
+        reconciler.scheduleRun();
+      }
+    });
+    appLifecycle.onStateChange(state => {
+      if (state === 'active') {
+        reconciler.scheduleRun();
+      }
+    });
+    network.onConnectionChange(() => reconciler.scheduleRun());
+    reconciler.scheduleRun();
+  }
+
+  countActivePasses(placeId: string): number {
+    return listActivePasses(this.vault, this.services.clock.getTime()).filter(
+      pass => pass.placeId === placeId,
+    ).length;
+  }
+
+  /**
+   * Resolves the id of the uploaded pass. The pass is saved before the upload,
+   * so that the record of a failed or interrupted upload is deleted later.
+   */
+  async createPass(request: PassRequest): Promise<string> {
+    const { services, vault, reconciler } = this;
+    if (!(await services.network.isConnected())) {
+      throw new PassRequestError('offline');
+    }
+    const store = await this.namespaces.openActiveStore();
+    const { draft, blob } = buildPass(
+      services,
+      vault,
+      store.namespace,
+      request,
+    );
+
+    reconciler.uploadingPassIds.add(draft.id);
+    try {
+      vault.commitChanges({ saved: [draft] });
+      await store.put(draft.recordName, blob);
+      await waitUntilUnlocked(vault);
+      updateGuestPass(vault, draft.id, { storeState: 'stored' });
+      return draft.id;
+    } finally {
+      reconciler.uploadingPassIds.delete(draft.id);
+      reconciler.scheduleRun();
+    }
+  }
+
+  /** Durably queues the deletion of a pass's record, or throws. */
+  revokePass(passId: string): void {
+    updateGuestPass(this.vault, passId, { revoked: true });
+    this.reconciler.scheduleRun();
+  }
+
+  /**
+   * Resolves once the deletion of every existing pass is durably queued. It
+   * needs neither the vault nor the network. Later passes get a new namespace.
+   */
+  async revokeAllPasses(): Promise<void> {
+    await this.namespaces.revokeActiveNamespaces();
+    this.reconciler.scheduleRun();
+  }
 }
