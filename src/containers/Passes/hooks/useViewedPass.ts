@@ -1,0 +1,66 @@
+import { useEffect, useId } from 'react';
+import { useQuery } from '@tanstack/react-query';
+
+import { SECOND_MS } from '../../../constants/durations';
+import { fetchPass, type FetchedPass } from '../../../core/passes/fetchPass';
+import { parseGuestPassLink } from '../../../core/passes/parseGuestPassLink';
+import { isExpired } from '../../../core/places/expiry';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useServices } from '../../../hooks/useServices';
+import type { RootStackParamList } from '../../../models/routes';
+import { useIsConnected } from './useIsConnected';
+
+type ViewedPass =
+  | FetchedPass
+  | { status: 'loading' }
+  | { status: 'incomplete' | 'offline' | 'unreachable' };
+
+/** Loads a pass when the viewer opens, and again on each return to the app. */
+export function useViewedPass(params: RootStackParamList['PassViewer']): {
+  pass: ViewedPass;
+  reloadPass: () => void;
+} {
+  const services = useServices();
+  const { vault } = useRuntime();
+  const isConnected = useIsConnected();
+  const now = useCurrentTime(SECOND_MS);
+
+  // The key is unique to this screen, so no opening reuses an earlier answer.
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['pass', useId()],
+    queryFn: async (): Promise<ViewedPass> => {
+      const link =
+        'link' in params
+          ? parseGuestPassLink(params.link)
+          : vault.getRecord('receivedPass', params.receivedPassId);
+      if (!link) {
+        return { status: 'link' in params ? 'incomplete' : 'unavailable' };
+      }
+      return fetchPass(services, vault, link);
+    },
+  });
+
+  useEffect(() => {
+    if (isError) {
+      return services.network.onConnectionChange(isOnline => {
+        if (isOnline && services.appLifecycle.getState() === 'active') {
+          refetch();
+        }
+      });
+    }
+  }, [isError, refetch, services]);
+
+  // A failed refetch keeps `data`: a guest can lose the signal at the door.
+  function selectPass(): ViewedPass {
+    if (data?.status === 'available' && isExpired(data, now)) {
+      return { status: 'unavailable' };
+    }
+    if (data === undefined && isError) {
+      return { status: isConnected ? 'unreachable' : 'offline' };
+    }
+    return data ?? { status: 'loading' };
+  }
+
+  return { pass: selectPass(), reloadPass: refetch };
+}
