@@ -1,0 +1,69 @@
+import { i18n } from '../../i18n';
+import type { Backup, BackupRecord } from '../../models/backup';
+import type { Place } from '../../models/place';
+import { isNewerRevision } from '../vault/recordOrder';
+import type { Vault } from '../vault/Vault';
+
+/** The records of one place that a restore can write. */
+export interface RestoreItem {
+  /** Stays the same when the backup is planned again. */
+  key: string;
+  name: string;
+  /** `deleted` records were deleted on this phone after the backup. */
+  status: 'added' | 'updated' | 'deleted';
+  records: BackupRecord[];
+}
+
+function isDeletedSinceBackup(vault: Vault, record: BackupRecord): boolean {
+  const current = vault.getRevision(record);
+  return current?.isDeleted === true && !isNewerRevision(record, current);
+}
+
+/** Returns null when the vault holds this revision or a newer live one. */
+function selectStatus(
+  vault: Vault,
+  record: BackupRecord,
+  place: Place | undefined,
+): RestoreItem['status'] | null {
+  if (!isNewerRevision(record, vault.getRecord(record.type, record.id))) {
+    return null;
+  }
+  if (
+    isDeletedSinceBackup(vault, record) ||
+    (place && isDeletedSinceBackup(vault, place))
+  ) {
+    return 'deleted';
+  }
+  return place && vault.getRecord('place', place.id) ? 'updated' : 'added';
+}
+
+/** Lists what the backup holds and the vault lacks, grouped by place. */
+export function planRestore(vault: Vault, backup: Backup): RestoreItem[] {
+  const placesById = new Map(
+    backup.records
+      .filter(record => record.type === 'place')
+      .map(place => [place.id, place]),
+  );
+  const itemsByKey = new Map<string, RestoreItem>();
+
+  for (const record of backup.records) {
+    const placeId = record.type === 'place' ? record.id : record.placeId;
+    const place = placesById.get(placeId);
+    const status = selectStatus(vault, record, place);
+    if (status !== null) {
+      const key = status === 'deleted' ? `deleted:${placeId}` : placeId;
+      const name = place?.name ?? i18n.t('places.recoveredCodes');
+      const item = itemsByKey.get(key) ?? { key, name, status, records: [] };
+      item.records.push(record);
+      itemsByKey.set(key, item);
+    }
+  }
+  return Array.from(itemsByKey.values());
+}
+
+/** Selects every item except those deleted since the backup. */
+export function selectDefaultKeys(items: RestoreItem[]): Set<string> {
+  return new Set(
+    items.filter(item => item.status !== 'deleted').map(item => item.key),
+  );
+}
