@@ -17,7 +17,7 @@ export default function AppearanceScreen({
   const { t } = useTranslation();
   const settings = useSettings();
   const saveSettings = useSettingsUpdate();
-  const tintName = t(`appearance.tintNames.${settings.tintId}`);
+  const tintName = t(`appearance.tintNames.id${settings.tintId}`);
 
   return (
     <Screen>

@@ -22,7 +22,7 @@ export function LockBoundary({ children }: PropsWithChildren): ReactNode {
   }, [isLocked]);
 
   return (
-    <>
+    <View className='flex-1 bg-background'>
       <View
         aria-hidden={isLocked}
         collapsable={false}
@@ -37,6 +37,6 @@ export function LockBoundary({ children }: PropsWithChildren): ReactNode {
         </View>
       )}
       <ToastHost />
-    </>
+    </View>
   );
 }

@@ -6,5 +6,6 @@ export function encodeUtf8(text: string): Uint8Array {
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {
-  return decoder.decode(bytes);
+  // The phone's TextDecoder polyfill keeps a byte-order mark.
+  return decoder.decode(bytes).replace(/^\uFEFF/, '');
 }

@@ -1,13 +1,13 @@
 const tintNames = {
-  1: 'Amber',
-  2: 'Tangerine',
-  3: 'Coral',
-  4: 'Rose',
-  5: 'Lilac',
-  6: 'Sky',
-  7: 'Teal',
-  8: 'Mint',
-  9: 'Lime',
+  id1: 'Amber',
+  id2: 'Tangerine',
+  id3: 'Coral',
+  id4: 'Rose',
+  id5: 'Lilac',
+  id6: 'Sky',
+  id7: 'Teal',
+  id8: 'Mint',
+  id9: 'Lime',
 };
 
 export const appearance = {
@@ -19,7 +19,7 @@ export const appearance = {
   tintNames,
   icon: 'App icon',
   iconLabel: '{{name}} icon',
-  iconNames: { ...tintNames, 10: 'Night', 11: 'Paper', 12: 'Keypad' },
+  iconNames: { ...tintNames, id10: 'Night', id11: 'Paper', id12: 'Keypad' },
   iconFailed: 'Couldn’t change the icon. Try again.',
   iconChange: {
     title: 'Change the icon?',

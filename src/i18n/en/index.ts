@@ -5,6 +5,7 @@ import { categories, common, format, validation } from './common';
 import { companions } from './companions';
 import { contacts } from './contacts';
 import { deleteAll } from './deleteAll';
+import { device } from './device';
 import { importing } from './importing';
 import { lock } from './lock';
 import { passes } from './passes';
@@ -27,6 +28,7 @@ export const en = {
   companions,
   contacts,
   deleteAll,
+  device,
   format,
   importing,
   lock,

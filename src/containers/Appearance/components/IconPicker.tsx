@@ -37,7 +37,7 @@ export function IconPicker(): ReactNode {
       className='flex-row flex-wrap rounded-card bg-surface p-2.5'>
       {ICON_IDS.map(iconId => {
         const isSelected = iconId === selectedId;
-        const name = t(`appearance.iconNames.${iconId}`);
+        const name = t(`appearance.iconNames.id${iconId}`);
         return (
           <Pressable
             key={iconId}

@@ -24,7 +24,7 @@ export function TintPicker({
       className='flex-row flex-wrap rounded-card bg-surface p-2.5'>
       {TINT_IDS.map(tintId => {
         const isSelected = tintId === selectedId;
-        const name = t(`appearance.tintNames.${tintId}`);
+        const name = t(`appearance.tintNames.id${tintId}`);
         return (
           <Pressable
             key={tintId}
