@@ -7,53 +7,81 @@ import type {
   GeofencingEvent,
   Region,
 } from '../../src/services/Geofencing';
+import { FakeEventDelivery } from './FakeEventDelivery';
 import type { FakeLocation } from './FakeLocation';
 import type { FakeSystem } from './FakeSystem';
+
+const SIGNIFICANT_CHANGE_DISTANCE_M = 500;
 
 function containsPoint(region: Region, point: Coordinates): boolean {
   return computeDistanceM(region, point) <= region.radiusM;
 }
 
-/** Reports boundary crossings, and starts the process to deliver them. */
+/**
+ * Reports boundary crossings. It needs the location switch, precise location
+ * and the background permission, and loses its regions without any of them.
+ */
 export class FakeGeofencing implements Geofencing {
   readonly regions: ValueStore<Region[]>;
-  private handler: ((event: GeofencingEvent) => Promise<void>) | null = null;
+  readonly isMonitoring: ValueStore<boolean>;
+  readonly delivery: FakeEventDelivery;
+  minSignificantChangeIntervalMs = 0;
+  /** The center of the exit-only region that reports a significant change. */
+  private readonly anchor: ValueStore<Coordinates | null>;
+  private lastSignificantChangeAt = -Infinity;
 
   constructor(
     private readonly system: FakeSystem,
     private readonly location: FakeLocation,
   ) {
-    this.regions = system.disk.createStore<Region[]>('geofencing.regions', []);
-    let previousPosition = location.position.getValue();
-    location.position.subscribe(position => {
-      this.reportCrossings(previousPosition, position);
-      previousPosition = position;
+    const { disk } = system;
+    this.regions = disk.createStore<Region[]>('geofencing.regions', []);
+    this.isMonitoring = disk.createStore('geofencing.isMonitoring', false);
+    this.anchor = disk.createStore<Coordinates | null>(
+      'geofencing.anchor',
+      null,
+    );
+    this.delivery = new FakeEventDelivery(system);
+    location.onMovement((from, to) => {
+      this.reportCrossings(from, to);
+      this.reportSignificantChange(to);
     });
+    location.onAvailabilityChange(() => this.restartService());
   }
 
   setEventHandler(handler: (event: GeofencingEvent) => Promise<void>): void {
-    this.handler = handler;
+    this.delivery.setHandler(handler);
   }
 
-  async startMonitoring(): Promise<void> {}
+  async startMonitoring(): Promise<void> {
+    if (this.system.permissions.isGranted('backgroundLocation')) {
+      this.isMonitoring.setValue(true);
+    }
+  }
 
   async stopMonitoring(): Promise<void> {
-    this.regions.setValue([]);
+    this.isMonitoring.setValue(false);
+    this.clearRegions();
   }
 
   async listRegions(): Promise<Region[]> {
     return this.regions.getValue();
   }
 
-  async addRegions(regions: Region[]): Promise<void> {
-    await this.removeRegions(regions.map(region => region.id));
-    const allRegions = [...this.regions.getValue(), ...regions];
-    if (allRegions.length > MAX_REGION_COUNT) {
+  async addRegions(added: Region[]): Promise<void> {
+    if (!this.isOperational()) {
+      throw new Error('Geofencing is stopped or unavailable');
+    }
+    const regions = this.regions
+      .getValue()
+      .filter(({ id }) => !added.some(region => region.id === id))
+      .concat(added);
+    if (regions.length > MAX_REGION_COUNT) {
       throw new Error(
-        `Too many regions: expected at most ${MAX_REGION_COUNT}, got ${allRegions.length}`,
+        `Too many regions: expected at most ${MAX_REGION_COUNT}, got ${regions.length}`,
       );
     }
-    this.regions.setValue(allRegions);
+    this.regions.setValue(regions);
   }
 
   async removeRegions(regionIds: string[]): Promise<void> {
@@ -63,22 +91,54 @@ export class FakeGeofencing implements Geofencing {
   }
 
   async getFreshFix(): Promise<LocationFix | null> {
-    return this.location.measureFix();
+    const fix = await this.location.requestFix();
+    if (fix !== null && this.isOperational()) {
+      this.anchor.setValue(fix);
+    }
+    return fix;
+  }
+
+  /** Loses every region and delayed event, then reports `availabilityChange`. */
+  restartService(): void {
+    this.clearRegions();
+    this.delivery.discardDelayedEvents();
+    const { isRunning } = this.system.appLifecycle;
+    if (this.isMonitoring.getValue() || isRunning.getValue()) {
+      this.delivery.sendEvent({ type: 'availabilityChange' });
+    }
+  }
+
+  private isOperational(): boolean {
+    return this.isMonitoring.getValue() && this.location.canMonitorRegions();
+  }
+
+  private clearRegions(): void {
+    this.regions.setValue([]);
+    this.anchor.setValue(null);
   }
 
   private reportCrossings(from: Coordinates, to: Coordinates): void {
-    if (!this.system.permissions.isGranted('backgroundLocation')) {
-      return;
-    }
     for (const region of this.regions.getValue()) {
       const isInside = containsPoint(region, to);
       if (isInside !== containsPoint(region, from)) {
-        this.system.appLifecycle.startProcess();
-        this.handler?.({
-          type: isInside ? 'enter' : 'exit',
-          regionId: region.id,
-        });
+        const type = isInside ? 'enter' : 'exit';
+        this.delivery.sendEvent({ type, regionId: region.id });
       }
+    }
+  }
+
+  private reportSignificantChange(position: Coordinates): void {
+    const anchor = this.anchor.getValue();
+    const now = this.system.clock.getTime();
+    const elapsedMs = Math.abs(now - this.lastSignificantChangeAt);
+    if (
+      anchor !== null &&
+      elapsedMs >= this.minSignificantChangeIntervalMs &&
+      computeDistanceM(anchor, position) >= SIGNIFICANT_CHANGE_DISTANCE_M
+    ) {
+      this.lastSignificantChangeAt = now;
+      this.anchor.setValue(position);
+      this.delivery.sendEvent({ type: 'significantChange' });
     }
   }
 }

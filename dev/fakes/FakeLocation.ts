@@ -14,6 +14,8 @@ export class FakeLocation implements Location {
   readonly position: ValueStore<Coordinates>;
   readonly accuracyM: ValueStore<number>;
   readonly isSwitchedOn: ValueStore<boolean>;
+  /** Decides how long each `requestFix` takes. */
+  getFixDelayMs: () => number = () => 0;
 
   constructor(private readonly system: FakeSystem) {
     const { disk } = system;
@@ -43,10 +45,63 @@ export class FakeLocation implements Location {
     return () => cancelTimer();
   }
 
+  /** A delayed request never settles when the process terminates first. */
+  async requestFix(): Promise<LocationFix | null> {
+    const { appLifecycle, clock } = this.system;
+    const delayMs = this.getFixDelayMs();
+    if (delayMs > 0) {
+      await new Promise<void>(resolve => {
+        const unbindTimer = appLifecycle.bindToProcess(
+          clock.startSystemTimer(delayMs, () => {
+            unbindTimer();
+            resolve();
+          }),
+        );
+      });
+    }
+    return this.measureFix();
+  }
+
+  canMonitorRegions(): boolean {
+    const { permissions } = this.system;
+    return (
+      this.isSwitchedOn.getValue() &&
+      permissions.isPrecise.getValue() &&
+      permissions.isGranted('backgroundLocation')
+    );
+  }
+
+  /** Reports each change of `canMonitorRegions`. */
+  onAvailabilityChange(listener: () => void): void {
+    const { isPrecise, statuses } = this.system.permissions;
+    let wasAvailable = this.canMonitorRegions();
+    for (const store of [this.isSwitchedOn, isPrecise, statuses]) {
+      store.subscribe(() => {
+        if (this.canMonitorRegions() !== wasAvailable) {
+          wasAvailable = !wasAvailable;
+          listener();
+        }
+      });
+    }
+  }
+
+  onMovement(listener: (from: Coordinates, to: Coordinates) => void): void {
+    let previousPosition = this.position.getValue();
+    this.position.subscribe(position => {
+      listener(previousPosition, position);
+      previousPosition = position;
+    });
+  }
+
   /** Returns null without permission or with location switched off. */
   measureFix(): LocationFix | null {
-    const { clock, permissions } = this.system;
-    if (!this.isSwitchedOn.getValue() || !permissions.isGranted('location')) {
+    const { appLifecycle, clock, permissions } = this.system;
+    const isPermitted = permissions.isGranted(
+      appLifecycle.getState() === 'background'
+        ? 'backgroundLocation'
+        : 'location',
+    );
+    if (!this.isSwitchedOn.getValue() || !isPermitted) {
       return null;
     }
     return {

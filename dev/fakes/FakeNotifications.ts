@@ -15,7 +15,10 @@ export class FakeNotifications implements Notifications {
   readonly displayed: ValueStore<PostedNotification[]>;
   /** The number of posts that were not silent. */
   alertCount = 0;
+  /** True on Android. iOS ignores `timeoutMs`. */
+  isTimeoutSupported = true;
   private readonly urlQueue: FakeUrlQueue;
+  private readonly timerCancellations = new Map<string, Unsubscribe>();
 
   constructor(private readonly system: FakeSystem) {
     this.displayed = system.disk.createStore<PostedNotification[]>(
@@ -36,6 +39,7 @@ export class FakeNotifications implements Notifications {
       { ...notification, postedAt: this.system.clock.getTime() },
       ...this.displayed.getValue().filter(({ id }) => id !== notification.id),
     ]);
+    this.restartTimeout(notification);
   }
 
   async listNotifications(): Promise<DisplayedNotification[]> {
@@ -45,6 +49,7 @@ export class FakeNotifications implements Notifications {
   }
 
   async removeNotifications(ids: string[]): Promise<void> {
+    ids.forEach(id => this.timerCancellations.get(id)?.());
     this.displayed.setValue(
       this.displayed.getValue().filter(({ id }) => !ids.includes(id)),
     );
@@ -60,6 +65,16 @@ export class FakeNotifications implements Notifications {
       this.system.appLifecycle.moveToForeground();
     } else {
       this.urlQueue.deliverUrl(url);
+    }
+  }
+
+  private restartTimeout({ id, timeoutMs }: LocalNotification): void {
+    this.timerCancellations.get(id)?.();
+    if (this.isTimeoutSupported) {
+      const cancelTimer = this.system.clock.startSystemTimer(timeoutMs, () =>
+        this.removeNotifications([id]),
+      );
+      this.timerCancellations.set(id, cancelTimer);
     }
   }
 }

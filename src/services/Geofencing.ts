@@ -8,7 +8,10 @@ export interface Region extends Coordinates {
 
 export type GeofencingEvent =
   | { type: 'enter' | 'exit'; regionId: string }
-  /** The phone moved 500 m or more from the fix of the last `getFreshFix`. */
+  /**
+   * The phone moved 500 m or more from the fix of the last `getFreshFix`, or
+   * from the last `significantChange` when no fix followed it.
+   */
   | { type: 'significantChange' }
   /** A reboot, or a change of the location switch or permission. */
   | { type: 'availabilityChange' };

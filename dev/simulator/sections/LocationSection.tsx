@@ -1,8 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { MAX_REGION_COUNT } from '../../../src/constants/limits';
+import { computeDistanceM } from '../../../src/core/location/computeDistanceM';
 import type { IndexEntry } from '../../../src/core/vault/indexEntry';
 import { useStoreValue } from '../../../src/hooks/useStoreValue';
 import { offsetCoordinates } from '../../fakes/offsetCoordinates';
+import { rebootPhone } from '../../fakes/rebootPhone';
 import { PanelSection, StoreCheckbox, StoreSelect } from '../controls';
 import type { PhoneProps } from '../PhoneProps';
 
@@ -27,6 +30,7 @@ function usePinnedPlaces({ phone }: PhoneProps): IndexEntry[] {
 export function LocationSection({ phone }: PhoneProps): ReactNode {
   const { position, accuracyM, isSwitchedOn } = phone.location;
   const entries = usePinnedPlaces({ phone });
+  const regionCount = useStoreValue(phone.geofencing.regions).length;
 
   function leavePosition(): void {
     position.setValue(
@@ -34,16 +38,27 @@ export function LocationSection({ phone }: PhoneProps): ReactNode {
     );
   }
 
+  function enterPlace({ lat, lng, radiusM }: IndexEntry): void {
+    if (computeDistanceM(position.getValue(), { lat, lng }) <= radiusM) {
+      leavePosition();
+    }
+    position.setValue({ lat, lng });
+  }
+
   return (
     <PanelSection title='Position'>
       <div className='panel-actions'>
         <button onClick={leavePosition}>Leave</button>
-        {entries.map(({ placeId, name, lat, lng }) => (
-          <button key={placeId} onClick={() => position.setValue({ lat, lng })}>
-            Arrive at {name}
+        {entries.map(entry => (
+          <button key={entry.placeId} onClick={() => enterPlace(entry)}>
+            Arrive at {entry.name}
           </button>
         ))}
+        <button onClick={() => rebootPhone(phone)}>Reboot</button>
       </div>
+      <p>
+        {regionCount} of {MAX_REGION_COUNT} regions registered
+      </p>
       <StoreSelect
         label='Fix accuracy'
         store={accuracyM}

@@ -1,12 +1,130 @@
+import type { LocationFix } from '../../models/coordinates';
+import type { GeofencingEvent } from '../../services/Geofencing';
 import type { Services } from '../../services/Services';
 import type { CoreState } from '../CoreState';
+import { onReturnToForeground } from '../events/onReturnToForeground';
+import { TaskQueue } from '../events/TaskQueue';
+import { ValueStore } from '../events/ValueStore';
+import type { VaultEvent } from '../vault/Vault';
+import { RegionMonitor } from './RegionMonitor';
+import { ReminderHistory } from './ReminderHistory';
+import { ReminderNotifier } from './ReminderNotifier';
 
-// SKELETON
+type ReminderServices = Pick<
+  Services,
+  | 'appLifecycle'
+  | 'clock'
+  | 'database'
+  | 'geofencing'
+  | 'notifications'
+  | 'permissions'
+>;
+
+/** `stopped`: no place has a pin. `failed`: the regions may be out of date. */
+type MonitoringStatus = 'pending' | 'monitoring' | 'stopped' | 'failed';
+
+/** Keeps regions and notifications in step with the places and the position. */
 export class ReminderEngine {
-  constructor(
-    readonly services: Omit<Services, 'views'>,
-    readonly state: CoreState,
-  ) {}
+  readonly history: ReminderHistory;
+  /** Set after every update of the regions, even to an equal value. */
+  readonly status = new ValueStore<MonitoringStatus>('pending');
+  private readonly notifier: ReminderNotifier;
+  private readonly monitor: RegionMonitor;
+  /** Fixes are awaited outside this queue, so an entry never waits for one. */
+  private readonly queue = new TaskQueue();
+  /** A launch that an event causes shares its fix and counts as its movement. */
+  private readonly pendingEvents = new Set<GeofencingEvent>();
+  private pendingFix: Promise<LocationFix | null> | null = null;
 
-  startListening(): void {}
+  constructor(
+    private readonly services: ReminderServices,
+    private readonly state: CoreState,
+  ) {
+    const { backgroundIndex: index, backgroundKey } = state;
+    const history = new ReminderHistory(services.database, backgroundKey);
+    this.history = history;
+    this.notifier = new ReminderNotifier(services, index, history);
+    this.monitor = new RegionMonitor(services, index, history, this.notifier);
+  }
+
+  startListening(): void {
+    const { appLifecycle, geofencing } = this.services;
+    geofencing.setEventHandler(event => this.handleGeofencingEvent(event));
+    this.state.vault.subscribe(event => this.handleVaultEvent(event));
+    onReturnToForeground(appLifecycle, () => this.refreshRegions());
+    this.refreshRegions();
+  }
+
+  /** Updates the regions at once, then from a fresh fix. It never rejects. */
+  async refreshRegions(): Promise<void> {
+    this.status.setValue('pending');
+    if ((await this.applyIndex(null)) !== 'stopped') {
+      await this.applyFreshFix();
+    }
+  }
+
+  private async handleGeofencingEvent(event: GeofencingEvent): Promise<void> {
+    if (event.type === 'availabilityChange') {
+      return this.refreshRegions();
+    }
+    this.pendingEvents.add(event);
+    if (event.type === 'enter') {
+      await this.queueTask(() => this.notifier.handleEntry(event.regionId));
+    } else if (event.type === 'exit') {
+      await this.queueTask(() => this.notifier.handleExit(event.regionId));
+    }
+    await this.applyFreshFix();
+    this.pendingEvents.delete(event);
+  }
+
+  private handleVaultEvent(event: VaultEvent): void {
+    if (event.type === 'unlocked') {
+      this.refreshRegions();
+    } else if (event.type === 'cleared') {
+      // Reading the index here would recreate the deleted database.
+      this.queueTask(() => this.monitor.stopMonitoring());
+    } else if (event.type === 'committed' && event.placeIds.length > 0) {
+      this.queueTask(() =>
+        this.notifier.removeReminders(id => event.placeIds.includes(id)),
+      );
+      this.refreshRegions();
+    }
+  }
+
+  private async applyFreshFix(): Promise<void> {
+    const fix = await this.requestFix();
+    const movementEvents = Array.from(this.pendingEvents);
+    await this.applyIndex(fix);
+    await this.queueTask(() =>
+      this.monitor.reportInferredEntries(fix, movementEvents),
+    );
+    await this.queueTask(() => this.notifier.removeTimedOutReminders());
+  }
+
+  private requestFix(): Promise<LocationFix | null> {
+    this.pendingFix ??= this.services.geofencing
+      .getFreshFix()
+      .catch(() => null)
+      .then(fix => {
+        this.pendingFix = null;
+        if (fix !== null) {
+          this.state.position.setValue(fix);
+        }
+        return fix;
+      });
+    return this.pendingFix;
+  }
+
+  private async applyIndex(fix: LocationFix | null): Promise<MonitoringStatus> {
+    const status = await this.queue
+      .runTask(() => this.monitor.applyIndex(fix))
+      .catch(() => 'failed' as const);
+    this.status.setValue(status);
+    return status;
+  }
+
+  /** Drops a failure, so that the steps after the task still run. */
+  private queueTask(task: () => Promise<void>): Promise<void> {
+    return this.queue.runTask(task).catch(() => undefined);
+  }
 }

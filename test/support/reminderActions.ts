@@ -1,0 +1,47 @@
+import type { PlaceSeed } from '../../dev/sampleData/seedPlaces';
+import { buildPin, buildPlace } from './buildPlace';
+import { createUnlockedPhone, type TestPhone } from './createTestPhone';
+
+/** Builds the place `home`, 1,000 m north of the phone's initial position. */
+export function buildHome(fields: Partial<PlaceSeed> = {}) {
+  return buildPlace({ id: 'home', ...buildPin(1000), ...fields });
+}
+
+/** Builds `place-1`, `place-2` and so on, northward at intervals of `spacingM`. */
+export function buildPlaceSeries(placeCount: number, spacingM: number) {
+  return Array.from({ length: placeCount }, (_, index) =>
+    buildPlace({
+      id: `place-${index + 1}`,
+      name: `Place ${index + 1}`,
+      ...buildPin((index + 1) * spacingM),
+    }),
+  );
+}
+
+/** Runs pending work on a phone with no screen mounted. */
+export async function runBackgroundTasks(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Creates an unlocked phone whose regions are registered. */
+export async function createMonitoringPhone(places = [buildHome()]) {
+  const phone = await createUnlockedPhone({
+    places,
+    hasReminderPermissions: true,
+  });
+  await runBackgroundTasks();
+  return phone;
+}
+
+export async function movePhone(phone: TestPhone, northM: number) {
+  phone.location.position.setValue(buildPin(northM));
+  await runBackgroundTasks();
+}
+
+export function listNotificationBodies(phone: TestPhone) {
+  return phone.notifications.displayed.getValue().map(({ body }) => body);
+}
+
+export function listRegionIds(phone: TestPhone) {
+  return phone.geofencing.regions.getValue().map(({ id }) => id);
+}
