@@ -1,8 +1,59 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-import type { SheetProps } from '../../components/Sheet';
+import { Sheet, type SheetProps } from '../../components/Sheet';
+import { showSuccessToast } from '../../components/toast';
+import {
+  buildQuickAddSubmission,
+  selectQuickAddPin,
+} from '../../core/places/quickAdd';
+import { createId } from '../../core/vault/createId';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
+import type { QuickAddValues } from '../../models/placeForm';
+import { QuickAddForm } from './components/QuickAddForm';
+import { usePlaceSave } from './hooks/usePlaceSave';
 
-// SKELETON
-export function QuickAddSheet(_props: SheetProps): ReactNode {
-  return null;
+const EMPTY_DRAFT: QuickAddValues = { name: '', codeValue: '' };
+
+/** Keeps its draft until it is saved, however the sheet is closed. */
+export function QuickAddSheet({ isOpen, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { position } = useRuntime();
+  const { clock } = useServices();
+  const isFocused = useIsFocused();
+  const { isSaving, saveError, savePlace } = usePlaceSave();
+  const [placeId, setPlaceId] = useState(createId);
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+
+  // A sheet draws above every screen, so it is hidden from the time that
+  // Upgrade opens until the pending save has finished.
+  const [isHidden, setIsHidden] = useState(false);
+  const shouldHide = !isFocused || (isHidden && isSaving);
+  if (shouldHide !== isHidden) {
+    setIsHidden(shouldHide);
+  }
+
+  async function saveDraft(values: QuickAddValues): Promise<void> {
+    const pin = selectQuickAddPin(position.getValue(), clock.getTime());
+    if (await savePlace(buildQuickAddSubmission(placeId, values, pin))) {
+      onClose();
+      setPlaceId(createId());
+      setDraft(EMPTY_DRAFT);
+      showSuccessToast(t('placeForm.quickAdd.saved'));
+    }
+  }
+
+  return (
+    <Sheet isOpen={isOpen && !isHidden} onClose={onClose}>
+      <QuickAddForm
+        initialValues={draft}
+        saveError={saveError}
+        onChange={setDraft}
+        onSubmit={saveDraft}
+        onClose={onClose}
+      />
+    </Sheet>
+  );
 }
