@@ -7,8 +7,7 @@
     android:viewportWidth="200"
     android:viewportHeight="200">
     <path
-        android:pathData="
-            M0,32 a32,32 0 1 0 64,0 a32,32 0 1 0 -64,0
+        android:pathData="M0,32 a32,32 0 1 0 64,0 a32,32 0 1 0 -64,0
             M-32,32 a64,64 0 1 0 128,0 a64,64 0 1 0 -128,0
             M-64,32 a96,96 0 1 0 192,0 a96,96 0 1 0 -192,0
             M-96,32 a128,128 0 1 0 256,0 a128,128 0 1 0 -256,0
