@@ -12,8 +12,8 @@ sh "$script_directory/write-environment.sh"
 host=$(sed -n 's/^STORE_HOST=//p' "$script_directory/../Config/Environment.xcconfig" | tr -d '\r')
 
 case "$host" in
-  '' | *[!A-Za-z0-9.-]*)
-    echo "error: Missing or invalid STORE_HOST in .env: expected a host name without scheme, port, path or spaces" >&2
+  '' | *[![:lower:][:digit:].-]*)
+    echo "error: Missing or invalid STORE_HOST in .env: expected a lowercase host name without scheme, port or path" >&2
     exit 1
     ;;
 esac
