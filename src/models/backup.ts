@@ -5,6 +5,8 @@ import type { Code } from './code';
 import type { Photo, PhotoData } from './photo';
 import type { Place } from './place';
 
+export const BACKUP_RECORD_TYPES = ['place', 'code', 'photo'] as const;
+
 export type BackupRecord = Place | Code | Photo;
 
 /** The decrypted content of a backup file. */
@@ -17,7 +19,7 @@ export interface Backup {
 
 export const MIN_PASSPHRASE_LENGTH = 10;
 
-export const newPassphraseSchema = object({
+export const backupFormSchema = object({
   passphrase: string()
     .default('')
     .min(MIN_PASSPHRASE_LENGTH, () =>

@@ -1,9 +1,9 @@
 import { DAY_MS } from '../../constants/durations';
+import { BACKUP_RECORD_TYPES } from '../../models/backup';
 import type { Settings } from '../../models/settings';
 import type { SettingsStore } from '../settings/SettingsStore';
 import type { Vault } from '../vault/Vault';
 
-const BACKUP_RECORD_TYPES = ['code', 'place', 'photo'] as const;
 /** A change within this time of a dismissal raises no new suggestion. */
 const DISMISSAL_DURATION_MS = 30 * DAY_MS;
 

@@ -13,13 +13,13 @@ export const backup = {
     'A few unrelated words work well. Write them down: without them nobody can open the backup, not even us.',
   passphraseTooShort: 'Use at least {{minLength}} characters.',
   passphraseMismatch: 'The two passphrases don’t match.',
-  showPassphrase: 'Show passphrase',
+  showTyping: 'Show what you typed',
+  hideTyping: 'Hide what you typed',
   save: 'Save backup',
   promptTitle: 'Back up your codes',
   encrypting: 'Encrypting your backup',
   savedTitle: 'Backup saved',
-  savedMessage:
-    '{{counts}}. To restore them you’ll need the file and your passphrase.',
+  savedMessage: 'To restore it you’ll need the file and your passphrase.',
   omittedTitle_one: '{{count}} item was left out',
   omittedTitle_other: '{{count}} items were left out',
   omittedMessage:
