@@ -41,7 +41,7 @@ export interface CryptoLibrary {
     salt: Uint8Array,
     byteCount: number,
     options: ScryptParameters & { maxmem: number },
-    callback: (error: Error | null, key: Uint8Array) => void,
+    callback: (error: Error | null, key?: Uint8Array) => void,
   ): void;
 }
 
@@ -104,7 +104,7 @@ export function createCryptography(library: CryptoLibrary): Cryptography {
           KEY_BYTE_COUNT,
           { ...parameters, maxmem },
           (error, key) =>
-            error ? reject(error) : resolve(convertToPlainBytes(key)),
+            key ? resolve(convertToPlainBytes(key)) : reject(error),
         ),
       );
     },

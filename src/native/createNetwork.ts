@@ -1,0 +1,19 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+import type { Network } from '../services/Network';
+
+/** An unknown state counts as connected, so that a request is attempted. */
+function isStateConnected({ isConnected }: NetInfoState): boolean {
+  return isConnected !== false;
+}
+
+export function createNetwork(): Network {
+  // By default NetInfo polls a Google server to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    isConnected: async () => isStateConnected(await NetInfo.fetch()),
+    onConnectionChange: listener =>
+      NetInfo.addEventListener(state => listener(isStateConnected(state))),
+  };
+}
