@@ -6,7 +6,7 @@ import { PanelSection, StoreSelect } from '../controls';
 import type { PhoneProps } from '../PhoneProps';
 import './companions.css';
 
-const MAX_LISTED_PLACE_COUNT = 4;
+const MAX_LISTED_PLACE_COUNT = 6;
 
 function PayloadJson({ payload }: { payload: unknown }): ReactNode {
   return (
@@ -54,9 +54,7 @@ function ShortcutSection({ phone }: PhoneProps): ReactNode {
         <p>None. Turn them on in the app’s Settings.</p>
       ) : (
         <>
-          <div className='panel-actions'>
-            {places.slice(0, MAX_LISTED_PLACE_COUNT).map(renderShortcut)}
-          </div>
+          <div className='panel-actions'>{places.map(renderShortcut)}</div>
           <PayloadJson payload={payload} />
         </>
       )}

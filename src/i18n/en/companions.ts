@@ -10,11 +10,11 @@ export const companions = {
     },
     phrase: '“Open {{name}} in Doorpin”',
     instructions: {
-      ios: 'Say it to Siri, or pick a place in the Shortcuts app.',
+      ios: 'Say it to Siri, or use the Shortcuts app.',
       android:
         'Say it to your assistant, if it supports app shortcuts, or touch and hold the Doorpin icon.',
     },
-    safety: 'The code shows only after you unlock, and is never spoken.',
+    safety: 'A code is never spoken. You unlock to see it.',
   },
   widget: {
     title: 'Widget',
@@ -44,11 +44,11 @@ export const companions = {
       },
       ready: {
         title: 'Your watch is ready',
-        message: 'It updates while Doorpin is unlocked on this phone.',
+        message: 'It updates when you unlock Doorpin.',
       },
       notSetUp: {
         title: 'Open Doorpin on your watch',
-        message: 'Install it there and open it once, near this phone.',
+        message: 'Install it there and open it once.',
       },
       notPaired: {
         title: 'No watch found',

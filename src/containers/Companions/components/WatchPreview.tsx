@@ -15,7 +15,7 @@ function WatchFrame({
 }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View className='h-42 max-w-38 flex-1 gap-1.5 overflow-hidden rounded-sheet border-4 border-muted/40 bg-black p-2.5'>
-      <PreviewText variant='label' color='tint'>
+      <PreviewText variant='label' fontSize={14} color='tint'>
         {title}
       </PreviewText>
       {children}
@@ -38,7 +38,7 @@ function PlaceRow({ category, isNearest }: PlaceRowProps): ReactNode {
         isNearest ? 'bg-tint' : 'bg-white/10',
       )}>
       <Icon icon={CATEGORY_ICONS[category]} size={14} color={color} />
-      <PreviewText variant='badge' color={color}>
+      <PreviewText variant='badge' fontSize={13} color={color}>
         {t(`categories.${category}`)}
       </PreviewText>
     </View>
@@ -60,15 +60,19 @@ export function WatchPreview(): ReactNode {
       </WatchFrame>
       <WatchFrame title={t('categories.home')}>
         <View className='flex-1 justify-center'>
-          <PreviewText variant='caption' color='white' className='opacity-70'>
+          <PreviewText
+            variant='caption'
+            fontSize={13}
+            color='white'
+            className='opacity-70'>
             {t('codes.defaultLabel')}
           </PreviewText>
-          <PreviewText variant='code' color='white'>
+          <PreviewText variant='code' fontSize={30} color='white'>
             {t('companions.watch.previewCode')}
           </PreviewText>
         </View>
         <View className='h-9 w-9 items-center justify-center rounded-full border-2 border-tint'>
-          <PreviewText variant='badge' color='tint'>
+          <PreviewText variant='badge' fontSize={13} color='tint'>
             {REVEAL_TIMEOUT_MS / SECOND_MS}
           </PreviewText>
         </View>

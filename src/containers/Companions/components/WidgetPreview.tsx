@@ -19,10 +19,14 @@ export function WidgetPreview(): ReactNode {
         <Logo size={32} />
       </View>
       <View>
-        <PreviewText variant='overline' color='black' className='opacity-75'>
+        <PreviewText
+          variant='overline'
+          fontSize={12}
+          color='black'
+          className='opacity-75'>
           {t('companions.widget.nearest')}
         </PreviewText>
-        <PreviewText variant='cardTitle' color='black'>
+        <PreviewText variant='cardTitle' fontSize={22} color='black'>
           {t('categories.home')}
         </PreviewText>
       </View>
