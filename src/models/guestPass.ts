@@ -63,5 +63,6 @@ export const passFormSchema = object({
   codeIds: array(string().required()).min(1, () =>
     i18n.t('passes.share.codeRequired'),
   ),
-  label: passLabelSchema,
+  // Formik validates an empty string as undefined.
+  label: passLabelSchema.optional(),
 });

@@ -73,7 +73,7 @@ export const passes = {
     activePasses: 'Active passes',
     submit: 'Create and share',
     failures: {
-      offline: 'You’re offline, so no pass was created. Connect and try again.',
+      offline: 'You’re offline. Connect to create the pass.',
       unreachable:
         'The server didn’t answer, so no pass was created. Try again.',
       refused: 'The server didn’t accept the pass. Try again later.',
@@ -113,7 +113,7 @@ export const passes = {
     },
     offline: {
       title: 'You’re offline',
-      message: 'A pass needs a connection each time you open it.',
+      message: 'Connect to the internet to open this pass.',
     },
     unreachable: {
       title: 'Couldn’t load the pass',

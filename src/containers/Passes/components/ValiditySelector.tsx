@@ -41,7 +41,7 @@ export function ValiditySelector({
       <View
         role='radiogroup'
         aria-label={t('passes.share.validFor')}
-        className='-my-1 flex-row flex-wrap gap-x-1.5'>
+        className='-my-1 flex-row flex-wrap gap-x-1'>
         {PRESET_DURATIONS_MS.map(durationMs => (
           <Chip
             key={durationMs}

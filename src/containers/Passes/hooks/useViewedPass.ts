@@ -42,14 +42,18 @@ export function useViewedPass(params: RootStackParamList['PassViewer']): {
   });
 
   useEffect(() => {
-    if (isError) {
+    if (!isConnected) {
       return services.network.onConnectionChange(isOnline => {
-        if (isOnline && services.appLifecycle.getState() === 'active') {
+        if (
+          isOnline &&
+          vault.isUnlocked() &&
+          services.appLifecycle.getState() !== 'background'
+        ) {
           refetch();
         }
       });
     }
-  }, [isError, refetch, services]);
+  }, [isConnected, refetch, services, vault]);
 
   // A failed refetch keeps `data`: a guest can lose the signal at the door.
   function selectPass(): ViewedPass {
