@@ -70,3 +70,17 @@ export function buildNumberedPlaces(placeCount: number): PlaceSeed[] {
     codes: [{ value: String(index) }],
   }));
 }
+
+/** Shares a place. Returns a function that tells whether the pass is stored. */
+export async function createGuestPass(phone: TestPhone, name: string) {
+  const { passes, vault } = getRuntime(phone);
+  const placeId = findPlaceId(phone, name);
+  const passId = await passes.createPass({
+    placeId,
+    codeIds: vault.listCodes(placeId).map(code => code.id),
+    label: 'Guest',
+    expiryTime: Date.parse('2027-01-09T09:41Z'),
+  });
+  const { recordName } = vault.getRecord('guestPass', passId)!;
+  return () => phone.cloud.values.has(`records/${recordName}`);
+}

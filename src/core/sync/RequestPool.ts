@@ -4,13 +4,16 @@ import type { Services } from '../../services/Services';
 const RETRY_DELAYS_MS = [500, 1000, 2000, 4000];
 const MAX_FAILURE_COUNT = 6;
 
+type Request = () => Promise<void>;
+
 /**
- * Sends the requests of one run with bounded concurrency. Backing off before a
- * retry slows the run to the store's rate limit. A request that still fails
- * does not stop the others until `MAX_FAILURE_COUNT` have failed.
+ * Sends the requests of one run with bounded concurrency. No new request starts
+ * while one awaits a retry, which slows the run to the store's rate limit. A
+ * request that keeps failing is skipped, until `MAX_FAILURE_COUNT` have failed.
  */
 export class RequestPool {
   private readonly errors: unknown[] = [];
+  private readonly retries = new Set<Promise<unknown>>();
 
   constructor(
     private readonly services: Pick<Services, 'clock' | 'network'>,
@@ -23,17 +26,11 @@ export class RequestPool {
     concurrency: number,
     sendRequest: (item: Item) => Promise<void>,
   ): Promise<void> {
-    let nextIndex = 0;
-    const runWorker = async (): Promise<void> => {
-      while (nextIndex < items.length && !this.isStopped()) {
-        const item = items[nextIndex++];
-        await this.sendWithRetries(() => sendRequest(item)).catch(error =>
-          this.errors.push(error),
-        );
-      }
-    };
-    const workerCount = Math.min(concurrency, items.length);
-    await Promise.all(Array.from({ length: workerCount }, runWorker));
+    const requests = items.map(item => () => sendRequest(item)).reverse();
+    const workerCount = Math.min(concurrency, requests.length);
+    await Promise.all(
+      Array.from({ length: workerCount }, () => this.runWorker(requests)),
+    );
   }
 
   throwFirstError(): void {
@@ -46,32 +43,48 @@ export class RequestPool {
     return this.signal.aborted || this.errors.length >= MAX_FAILURE_COUNT;
   }
 
-  private async sendWithRetries(
-    sendRequest: () => Promise<void>,
-  ): Promise<void> {
-    for (const delayMs of RETRY_DELAYS_MS) {
-      try {
-        return await sendRequest();
-      } catch (error) {
-        if (!(await this.isRetryable(error))) {
-          throw error;
-        }
-      }
-      await new Promise<void>(resolve =>
-        this.services.clock.startTimer(delayMs, resolve),
-      );
-      if (this.isStopped()) {
+  /** Takes requests from the end of `requests`, which the workers share. */
+  private async runWorker(requests: Request[]): Promise<void> {
+    while (!this.isStopped()) {
+      const request = requests.pop();
+      if (request === undefined) {
         return;
       }
+      await request().catch(error => this.startRetry(request, error));
+      while (this.retries.size > 0) {
+        await Promise.all(Array.from(this.retries));
+      }
     }
-    return sendRequest();
   }
 
-  private async isRetryable(error: unknown): Promise<boolean> {
-    return (
+  private startRetry(request: Request, error: unknown): void {
+    const retry: Promise<unknown> = this.retryRequest(request, error, 0)
+      .catch(lastError => this.errors.push(lastError))
+      .then(() => this.retries.delete(retry));
+    this.retries.add(retry);
+  }
+
+  private async retryRequest(
+    request: Request,
+    error: unknown,
+    retryIndex: number,
+  ): Promise<void> {
+    const { clock, network } = this.services;
+    const canRetry =
+      retryIndex < RETRY_DELAYS_MS.length &&
       error instanceof RemoteStoreError &&
       error.reason === 'unreachable' &&
-      this.services.network.isConnected()
+      (await network.isConnected());
+    if (canRetry) {
+      await new Promise<void>(resolve =>
+        clock.startTimer(RETRY_DELAYS_MS[retryIndex], resolve),
+      );
+    }
+    if (!canRetry || this.isStopped()) {
+      throw error;
+    }
+    await request().catch(nextError =>
+      this.retryRequest(request, nextError, retryIndex + 1),
     );
   }
 }
