@@ -19,6 +19,10 @@
 .phone * {
   scrollbar-width: none;
 }
+/* A browser scrolls a hidden overflow to a focused field; a phone does not. */
+.phone [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
 .phone-app {
   position: absolute;
   inset: 0;

@@ -12,10 +12,17 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+/** react-native-awesome-slider causes this notice in debug builds. */
+const SLIDER_NOTICE =
+  '[Reanimated] Dependencies should only be used on the web';
+
 let consoleMessages: string[] = [];
 
 function recordConsoleMessage(...parts: unknown[]) {
-  consoleMessages.push(format(...parts));
+  const message = format(...parts);
+  if (!message.startsWith(SLIDER_NOTICE)) {
+    consoleMessages.push(message);
+  }
 }
 
 beforeEach(() => {

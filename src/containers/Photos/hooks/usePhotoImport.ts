@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { encodePhoto } from '../../../core/places/encodePhoto';
@@ -6,6 +6,8 @@ import { createId } from '../../../core/vault/createId';
 import { useServices } from '../../../hooks/useServices';
 import type { PhotoDraft } from '../../../models/photo';
 import type { Images } from '../../../services/Images';
+
+const MUTATION_KEY = ['photoImport'];
 
 type FileLoader = () => Promise<Uint8Array[]>;
 
@@ -35,12 +37,18 @@ async function encodeFiles(
   return { drafts, unreadableCount: files.length - drafts.length };
 }
 
+/** A form must not save while this is true, or it would drop those photos. */
+export function useIsImportingPhotos(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+}
+
 export function usePhotoImport(
   onImported: (drafts: PhotoDraft[]) => void,
 ): PhotoImport {
   const { t } = useTranslation();
   const { images } = useServices();
   const { mutate, isPending, isError, data } = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: async (loadFiles: FileLoader) =>
       encodeFiles(images, await loadFiles()),
     onSuccess: ({ drafts }) => onImported(drafts),

@@ -4,3 +4,10 @@ import { TextInput } from 'react-native';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement,
 });
+
+// It also resolves the focused element through this `ScrollView` method.
+Object.assign(HTMLElement.prototype, {
+  getNativeScrollRef(this: HTMLElement): HTMLElement {
+    return this;
+  },
+});
