@@ -1,0 +1,48 @@
+import type { ParseResult } from '../../models/importEntry';
+import {
+  FileTooLargeError,
+  type FileContent,
+  type Files,
+} from '../../services/Files';
+import { decodeUtf8, encodeUtf8 } from '../encoding/utf8';
+import { parseCsv } from './parseCsv';
+import { parseNotes } from './parseNotes';
+import { buildErrorResult, MAX_IMPORT_BYTE_COUNT } from './parseResult';
+
+/** Reads text as a table when its first line is a header, otherwise as notes. */
+export function parseText(text: string): ParseResult {
+  const [firstLine] = text.trimStart().split('\n', 1);
+  return parseCsv(firstLine).error ? parseNotes(text) : parseCsv(text);
+}
+
+/** The phone's decoder garbles invalid bytes without a replacement mark. */
+function isLossless(bytes: Uint8Array, text: string): boolean {
+  const encodedBytes = encodeUtf8(text);
+  const bomByteCount = bytes.length - encodedBytes.length;
+  return encodedBytes.every(
+    (byte, index) => byte === bytes[bomByteCount + index],
+  );
+}
+
+function parseFile({ name, bytes }: FileContent): ParseResult {
+  const text = decodeUtf8(bytes);
+  if (text.includes('\0') || !isLossless(bytes, text)) {
+    return buildErrorResult({ reason: 'notUtf8' });
+  }
+  return /\.(?:txt|md)$/i.test(name) ? parseText(text) : parseCsv(text);
+}
+
+/** Opens the file picker and parses the file. Resolves null on cancel. */
+export async function pickImportFile(
+  files: Files,
+): Promise<ParseResult | null> {
+  try {
+    const file = await files.pickFile(MAX_IMPORT_BYTE_COUNT);
+    return file && parseFile(file);
+  } catch (error) {
+    if (error instanceof FileTooLargeError) {
+      return buildErrorResult({ reason: 'tooLarge' });
+    }
+    throw error;
+  }
+}

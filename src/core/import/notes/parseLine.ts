@@ -1,0 +1,112 @@
+import type { ImportEntry } from '../../../models/importEntry';
+import {
+  findEvidence,
+  isCaptionCertain,
+  isRemark,
+  isSentence,
+  isValueCertain,
+} from './certainty';
+import {
+  findNumbers,
+  maskAddressNumbers,
+  removeContactDetails,
+  type NumberMatch,
+  type NumberMatches,
+} from './findNumbers';
+import { parseCaption, trimPunctuation } from './parseCaption';
+import { containsWord, TITLE_WORD, UNCERTAINTY_WORD } from './vocabulary';
+
+export interface ParsedLine {
+  /** `placeName` is empty when the line itself names no place. */
+  entries: ImportEntry[];
+  isCertain: boolean;
+}
+
+const HOUSE_NUMBER = /^[A-Z]?\d{2,3}[A-Za-z]?$|^\d{1,3}[-/]\d{1,3}$/;
+const PARENTHETICAL = /\([^()]*\)/g;
+
+/** True for `214` in `Storage 214: 5580` and `112` in `Storgatan 112`. */
+function isPartOfName(first: NumberMatch, second?: NumberMatch): boolean {
+  return (
+    /^ ?:/.test(second?.prefix ?? '') ||
+    (HOUSE_NUMBER.test(first.value) && findEvidence(first.prefix) === 'none')
+  );
+}
+
+/** Finds the possible codes. The first one's prefix keeps its address. */
+function findCodes(content: string): NumberMatches {
+  const { numbers, suffix } = findNumbers(maskAddressNumbers(content));
+  if (numbers.length > 0 && isPartOfName(numbers[0], numbers[1])) {
+    numbers.shift();
+  }
+  if (numbers.length > 0) {
+    numbers[0].prefix = content.slice(0, numbers[0].index);
+  }
+  return { numbers, suffix };
+}
+
+function parseCode(value: string, captionText: string): ParsedLine {
+  const caption = parseCaption(captionText);
+  if (isSentence(`${caption.placeName} ${caption.label}`)) {
+    return { entries: [{ placeName: '', label: '', value }], isCertain: false };
+  }
+  const evidence = findEvidence(captionText, value);
+  return {
+    entries: [{ ...caption, value }],
+    isCertain:
+      isCaptionCertain(caption, evidence) && isValueCertain(value, evidence),
+  };
+}
+
+/** Reads `Mum gate 4821`, `Mum 4821 (gate)` and `4821 - Mum gate`. */
+function parseSingleCode(
+  { value, prefix }: NumberMatch,
+  suffix: string,
+): ParsedLine {
+  if (trimPunctuation(prefix) === '') {
+    const { entries, isCertain } = parseCode(value, suffix);
+    return { entries, isCertain: isCertain && findEvidence(suffix) !== 'none' };
+  }
+  const { entries, isCertain } = parseCode(value, prefix);
+  const { placeName, label } = parseCaption(suffix);
+  if (entries[0].label === '' && placeName === '' && label !== '') {
+    return { entries: [{ ...entries[0], label }], isCertain };
+  }
+  return { entries, isCertain: isCertain && isRemark(suffix) };
+}
+
+/** Reads `Mum gate 4821 door 9051`: each further code needs its own label. */
+function parseSeveralCodes({ numbers, suffix }: NumberMatches): ParsedLine {
+  const codes = numbers.map(({ value, prefix }, index) =>
+    parseCode(value, index === 0 ? prefix : prefix.replace(PARENTHETICAL, '')),
+  );
+  const entries = codes.flatMap(code => code.entries);
+  return {
+    entries: entries.map(entry => ({
+      ...entry,
+      placeName: entry.placeName || entries[0].placeName,
+    })),
+    isCertain:
+      codes.every(code => code.isCertain) &&
+      entries
+        .slice(1)
+        .every(entry => entry.placeName === '' && entry.label !== '') &&
+      isRemark(suffix),
+  };
+}
+
+export function parseLine(text: string): ParsedLine {
+  const content = removeContactDetails(text);
+  const matches = findCodes(content);
+  const { entries, isCertain } =
+    matches.numbers.length === 1
+      ? parseSingleCode(matches.numbers[0], matches.suffix)
+      : parseSeveralCodes(matches);
+  return {
+    entries,
+    isCertain:
+      isCertain &&
+      !/[?~$€£¥%]/.test(content) &&
+      !containsWord(content, UNCERTAINTY_WORD, TITLE_WORD),
+  };
+}

@@ -1,0 +1,58 @@
+export interface SourceLine {
+  /** Without its indentation and list marker. */
+  text: string;
+  /** Greater for an indented line or a list item. */
+  depth: number;
+  isParagraphStart: boolean;
+}
+
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const FULL_WIDTH = /[\uFF01-\uFF5E]+/g;
+const ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
+const DASH = /[\u2010-\u2015\u2212]/g;
+const MARKDOWN = /^#+ (?!\d{3})|\*\*([^*]{1,80})\*\*/g;
+const LIST_MARKER =
+  /^(?:[-•◦▪‣·・>☐☑☒✓✔✅] ?|[*+] |\*(?=[a-z]{2})|\[[ x]?\] ?|\d{1,2}[.)](?!\d) ?|[a-z]\) ){1,3}/i;
+const CONTENT = /[\p{L}\d]/u;
+
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(INVISIBLE, '')
+    .replace(FULL_WIDTH, characters => characters.normalize('NFKC'))
+    .replace(ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
+    .replace(DASH, '-');
+}
+
+function buildSourceLine(
+  rawLine: string,
+  isParagraphStart: boolean,
+): SourceLine {
+  const indentation = rawLine.length - rawLine.trimStart().length;
+  const content = rawLine
+    .trim()
+    .replace(/\t+/g, ' | ')
+    .replace(/\s+/g, ' ')
+    .replace(MARKDOWN, '$1');
+  const text = content.replace(LIST_MARKER, '');
+  return {
+    text,
+    depth: indentation + (text === content ? 0 : 1),
+    isParagraphStart,
+  };
+}
+
+/** Returns the lines that hold a letter or a digit, with single spaces. */
+export function splitLines(text: string): SourceLine[] {
+  const lines: SourceLine[] = [];
+  let isParagraphStart = true;
+  for (const rawLine of normalizeCharacters(text).split(LINE_BREAK)) {
+    const hasContent = CONTENT.test(rawLine);
+    if (hasContent) {
+      lines.push(buildSourceLine(rawLine, isParagraphStart));
+    }
+    isParagraphStart = !hasContent;
+  }
+  return lines;
+}

@@ -1,0 +1,90 @@
+/** Matches one whole word of `alternatives`, in any case and punctuation. */
+function createWordPattern(alternatives: string): RegExp {
+  const words = alternatives.trim().split(/\s+/).join('|');
+  return new RegExp(`^[("“]?(?:${words})[.,:;!?)"”]*$`, 'i');
+}
+
+/** Announces a code and adds nothing to its label. */
+export const CODE_WORD = createWordPattern(`
+  code pin pincode passcode combo combination kod koden kode koodi código codigo
+  codice clave код קוד 暗証番号 密码 密碼 비밀번호
+`);
+
+/** Ends in a code word, as `digicode` and `portkod` do. */
+export const COMPOUND_CODE_WORD = createWordPattern(
+  '.{2,20}(?:code|kod|koden?|koodi|密码|密碼|暗証番号)',
+);
+
+/** Names what a code opens. */
+export const LABEL_WORD = createWordPattern(`
+  doors? gates? lock locker lockbox padlock keysafe keybox keypad key box safe
+  alarm garage entrance entry access lobby intercom buzzer elevator lift shed
+  mailbox pool parking basement cellar laundry barrier bike front back side rear
+  main inner outer upstairs downstairs port porten .{0,12}dörr gård grind larm
+  förråd tvättstuga .{0,12}lås dør ovi porte portail grille entrée cour
+  interphone alarme cadenas .{0,12}tür tor hoftor eingang schlüssel.{0,8} spind
+  .{0,12}schloss
+  puerta portal portón garaje alarma porta portão portone cancello .{0,8}deur
+  poort домофон дверь ворота שער דלת 玄関 オートロック 门禁 현관
+`);
+
+/** Can start a label, but is no label by itself. */
+export const LABEL_MODIFIER = createWordPattern(
+  'street garden building yard communal',
+);
+
+/** Can end a place's name even in lowercase. */
+export const PLACE_WORD = createWordPattern(`
+  house home flat apartment office work studio gym shop school cabin cottage
+  building room storage garden yard street road lane court park place club
+`);
+
+/** Usually precedes its own number, as in `room 1204`. */
+export const UNIT_WORD = createWordPattern('flat apartment unit room floor');
+
+/** Links a label to the name after it, as in `gate code for Mum`. */
+export const PREPOSITION = createWordPattern(
+  'for at to of chez de du pour hos till til för für bei para',
+);
+
+export const ARTICLE = createWordPattern('the my our le la el der die das');
+
+export const COPULA = createWordPattern('is est ist är er es é è');
+
+/** Occurs in a sentence and not in a name. */
+export const SENTENCE_WORD = createWordPattern(`
+  i you your we it it['’]s is are has have can use enter type said says hi hey
+  hello thanks please remember buy pay here this that est ist är hej bonjour
+`);
+
+/** Marks a heading as the title of a list and not the name of a place. */
+export const TITLE_WORD = createWordPattern(`
+  .{0,12}(?:codes|koder|koodit) códigos codici pins combos combinations numbers
+  notes list misc other stuff important friends family clients customers
+`);
+
+/** Suggests a number of another kind, or a code that needs explanation. */
+export const UNCERTAINTY_WORD = createWordPattern(`
+  wi-?fi wlan ssid network router password pass pw pwd passwort lösenord passe
+  contraseña booking reservation confirmation ref reference order invoice ticket
+  tracking flight account member.{0,4} policy serial id card iban sort plate
+  promo discount coupon voucher verification otp error zip zipcode postcode
+  postal plz postnummer tel tél phone mobile cell call ext extension check-?in
+  check-?out rent price cost total deposit budget balance born birthday not
+  maybe or then press puis expired changed wrong
+`);
+
+/** Suggests that a code is not the current one. */
+export const REVISION_WORD = createWordPattern(
+  'old new was previous former gammal gamla ny ancien nouveau alter neuer',
+);
+
+export function containsWord(text: string, ...patterns: RegExp[]): boolean {
+  return text
+    .split(' ')
+    .some(word => patterns.some(pattern => pattern.test(word)));
+}
+
+export function containsLabelWord(text: string): boolean {
+  return containsWord(text, LABEL_WORD, CODE_WORD, COMPOUND_CODE_WORD);
+}
