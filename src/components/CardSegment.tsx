@@ -8,7 +8,11 @@ export interface CardSegmentProps {
 }
 
 /** One row of a virtualized list whose rows together look like a `Card`. */
-export function CardSegment({ isFirst, isLast, children }: PropsWithChildren<CardSegmentProps>): ReactNode {
+export function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: PropsWithChildren<CardSegmentProps>): ReactNode {
   return (
     <View
       className={clsx(
