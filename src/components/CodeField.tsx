@@ -5,31 +5,18 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { clsx } from 'clsx';
 
 import { useCursorInsertion } from '../hooks/useCursorInsertion';
 import { useFocusWithin } from '../hooks/useFocusWithin';
 import { useServices } from '../hooks/useServices';
 import { CodeKeyRow, requiresFullKeyboard } from './CodeKeyRow';
+import { FULL_KEYBOARD_TYPES, PRIVATE_INPUT_PROPS } from './privateInput';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** Keeps the value out of the keyboard's dictionary and out of autofill. */
-const PRIVATE_INPUT_PROPS: TextInputProps = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-  importantForAutofill: 'no',
-  smartInsertDelete: false,
-  spellCheck: false,
-  textContentType: 'none',
-};
-
-/** Only a password input type stops an Android keyboard from learning text. */
-const FULL_KEYBOARD_TYPES = {
-  android: 'visible-password',
-  ios: 'default',
-} as const;
+/** A longer value takes a row of its own, so that all of it is visible. */
+const MAX_SHARED_ROW_LENGTH = 9;
 
 interface CodeFieldProps extends TextFieldProps {
   value: string;
@@ -79,7 +66,9 @@ export function CodeField({
           keyboardType={
             isFullKeyboard ? FULL_KEYBOARD_TYPES[platform] : 'number-pad'
           }
-          className='grow basis-32'
+          className={
+            value.length > MAX_SHARED_ROW_LENGTH ? 'w-full' : 'grow basis-32'
+          }
         />
       </View>
       {hasFocus && (

@@ -29,7 +29,7 @@ export const placeForm = {
     status: {
       searching: 'Finding you',
       missing: 'Tap the map to drop the pin',
-      placed: 'Pin set. Drag or tap to move it',
+      placed: 'Tap to move pin',
     },
     accuracy: '±{{distance}}',
     locate: 'Move the pin to my location',

@@ -22,7 +22,7 @@ export function CodeEditor({
   const title = t('placeForm.codes.position', { position: index + 1 });
 
   return (
-    <View className='rounded-card border border-border px-3.5 pb-1'>
+    <View className='rounded-card border border-border px-3 pb-1'>
       <View className='min-h-11.5 flex-row items-center justify-between'>
         <Text role='heading' variant='overline' color='muted'>
           {title}

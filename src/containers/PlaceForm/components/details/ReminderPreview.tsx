@@ -32,16 +32,18 @@ export function ReminderPreview({
       className='mx-3.5 flex-row items-center gap-2.5 rounded-tile bg-surface p-2.5'>
       <AppIconImage iconId={iconId} size={36} />
       <View className='flex-1'>
-        <Text variant='label' className='text-left'>
-          {title}
-        </Text>
+        <View className='flex-row gap-2'>
+          <Text variant='label' className='flex-1 text-left'>
+            {title}
+          </Text>
+          <Text variant='caption' color='muted'>
+            {t('placeForm.reminder.previewTime')}
+          </Text>
+        </View>
         <Text variant='caption' className='text-left'>
           {body}
         </Text>
       </View>
-      <Text variant='caption' color='muted'>
-        {t('placeForm.reminder.previewTime')}
-      </Text>
     </View>
   );
 }

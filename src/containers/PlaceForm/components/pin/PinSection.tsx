@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
@@ -29,16 +30,18 @@ export function PinSection({
           editor.centerMapOnPin();
         }}
       />
-      {editor.pin && (
-        <Button
-          label={t('placeForm.pin.remove')}
-          icon={MapPinOff}
-          variant='plain'
-          size='medium'
-          onPress={() => editor.setPin(null)}
-          className='self-center'
-        />
-      )}
+      {/* The reserved height keeps a first pin from resizing the map. */}
+      <View className='min-h-11.5 items-center'>
+        {editor.pin && (
+          <Button
+            label={t('placeForm.pin.remove')}
+            icon={MapPinOff}
+            variant='plain'
+            size='medium'
+            onPress={() => editor.setPin(null)}
+          />
+        )}
+      </View>
     </>
   );
 }
