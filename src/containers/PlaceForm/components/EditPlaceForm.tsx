@@ -68,7 +68,11 @@ export function EditPlaceForm(props: EditPlaceFormProps): ReactNode {
       footer={
         <ScreenFooter>
           <FieldError message={form.saveError} />
-          <Button label={t('common.save')} onPress={form.submitForm} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.isImportingPhotos}
+            onPress={form.submitForm}
+          />
         </ScreenFooter>
       }
     />

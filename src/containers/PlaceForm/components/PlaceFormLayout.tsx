@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardSheet } from '../../../components/DiscardSheet';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScreenIntro } from '../../../components/ScreenIntro';
@@ -12,7 +13,6 @@ import { useContactFill } from '../hooks/useContactFill';
 import type { PlaceForm } from '../hooks/usePlaceForm';
 import { CodesSection } from './codes/CodesSection';
 import { DetailsSection } from './details/DetailsSection';
-import { DiscardSheet } from './DiscardSheet';
 import { ContactPicker } from './name/ContactPicker';
 import { NameSection } from './name/NameSection';
 import { PinSection } from './pin/PinSection';
@@ -86,7 +86,11 @@ export function PlaceFormLayout({
           {footer}
         </Screen>
       )}
-      <DiscardSheet mode={mode} hasUnsavedChanges={form.hasUnsavedChanges} />
+      <DiscardSheet
+        title={t(`placeForm.discard.${mode}.title`)}
+        message={t(`placeForm.discard.${mode}.message`)}
+        hasUnsavedChanges={form.hasUnsavedChanges}
+      />
     </FormikProvider>
   );
 }

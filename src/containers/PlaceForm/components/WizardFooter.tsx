@@ -61,6 +61,7 @@ export function WizardFooter({
         <Button
           label={isLastStep ? t('common.save') : nextLabel}
           variant={isSkippingPin ? 'secondary' : 'primary'}
+          isLoading={isLastStep && form.isImportingPhotos}
           onPress={isLastStep ? form.submitForm : onNext}
           className='min-w-42'
         />

@@ -7,6 +7,7 @@ import {
   type PlaceFormValues,
 } from '../../../models/placeForm';
 import type { PlaceFormSection } from '../../../models/routes';
+import { useIsImportingPhotos } from '../../Photos/hooks/usePhotoImport';
 import { FORM_SECTIONS, listInvalidPaths } from '../formSections';
 import { usePlaceSave } from './usePlaceSave';
 import type { FocusRequest } from './useTextField';
@@ -23,6 +24,8 @@ export interface PlaceForm {
   formik: FormikProps<PlaceFormValues>;
   section: PlaceFormSection;
   hasUnsavedChanges: boolean;
+  /** A save must wait for this to end, or it would omit those photos. */
+  isImportingPhotos: boolean;
   saveError: string | undefined;
   showSection: (section: PlaceFormSection) => void;
   /** Resolves whether all are valid; otherwise shows the first error. */
@@ -38,6 +41,7 @@ export function usePlaceForm({
   onSaved,
 }: PlaceFormOptions): PlaceForm {
   const { saveError, savePlace } = usePlaceSave();
+  const isImportingPhotos = useIsImportingPhotos();
   const [section, setSection] = useState(initialSection);
   const [isSaved, setIsSaved] = useState(false);
   const formik = useFormik({
@@ -90,6 +94,7 @@ export function usePlaceForm({
     formik,
     section,
     hasUnsavedChanges: formik.dirty && !isSaved,
+    isImportingPhotos,
     saveError,
     showSection: setSection,
     validateSections,
