@@ -10,11 +10,13 @@ import type {
 import { FakeEventDelivery } from './FakeEventDelivery';
 import type { FakeLocation } from './FakeLocation';
 import type { FakeSystem } from './FakeSystem';
+import { measureOffset } from './offsetCoordinates';
 
 const SIGNIFICANT_CHANGE_DISTANCE_M = 500;
 
 function containsPoint(region: Region, point: Coordinates): boolean {
-  return computeDistanceM(region, point) <= region.radiusM;
+  const { eastM, northM } = measureOffset(region, point);
+  return Math.hypot(eastM, northM) <= region.radiusM;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { Emitter } from '../../src/core/events/Emitter';
 import type { ValueStore } from '../../src/core/events/ValueStore';
 import type {
   DisplayedNotification,
@@ -15,6 +16,7 @@ export class FakeNotifications implements Notifications {
   readonly displayed: ValueStore<PostedNotification[]>;
   /** The number of posts that were not silent. */
   alertCount = 0;
+  readonly alerts = new Emitter<LocalNotification>();
   /** True on Android. iOS ignores `timeoutMs`. */
   isTimeoutSupported = true;
   private readonly urlQueue: FakeUrlQueue;
@@ -34,6 +36,7 @@ export class FakeNotifications implements Notifications {
     }
     if (!notification.isSilent) {
       this.alertCount += 1;
+      this.alerts.emit(notification);
     }
     this.displayed.setValue([
       { ...notification, postedAt: this.system.clock.getTime() },

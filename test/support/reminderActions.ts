@@ -38,6 +38,11 @@ export async function movePhone(phone: TestPhone, northM: number) {
   await runBackgroundTasks();
 }
 
+export function dropExitEvents(phone: TestPhone) {
+  phone.geofencing.delivery.getDelayMs = ({ type }) =>
+    type === 'exit' ? null : 0;
+}
+
 export function listNotificationBodies(phone: TestPhone) {
   return phone.notifications.displayed.getValue().map(({ body }) => body);
 }

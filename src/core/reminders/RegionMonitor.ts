@@ -4,19 +4,24 @@ import type { Services } from '../../services/Services';
 import type { BackgroundIndex } from '../vault/BackgroundIndex';
 import { TEST_REMINDER_ID } from './buildReminder';
 import { isEligible } from './eligibility';
-import { buildRegion, containsFix } from './regions';
+import { inferCrossings } from './inferCrossings';
+import { buildRegion } from './regions';
 import type { ReminderHistory } from './ReminderHistory';
 import type { ReminderNotifier } from './ReminderNotifier';
+import { selectNearestRegions, selectRegisteredRegions } from './selectRegions';
 import { updateRegions } from './updateRegions';
 
 /** Applies the background index and fixes. Its calls must not overlap. */
 export class RegionMonitor {
   private regions: Region[] = [];
-  /** The regions registered since the last `reportInferredEntries`. */
+  /** The regions registered since the last `reportInferredCrossings`. */
   private readonly addedIds: string[] = [];
 
   constructor(
-    private readonly services: Pick<Services, 'clock' | 'geofencing'>,
+    private readonly services: Pick<
+      Services,
+      'clock' | 'geofencing' | 'notifications'
+    >,
     private readonly backgroundIndex: BackgroundIndex,
     private readonly history: ReminderHistory,
     private readonly notifier: ReminderNotifier,
@@ -29,7 +34,6 @@ export class RegionMonitor {
   async applyIndex(
     position: Coordinates | null,
   ): Promise<'monitoring' | 'stopped'> {
-    const { clock, geofencing } = this.services;
     const entries = await this.backgroundIndex.listEntries();
     this.history.deleteOrphanedEntries();
     if (entries.length === 0) {
@@ -37,39 +41,33 @@ export class RegionMonitor {
       return 'stopped';
     }
 
-    const now = clock.getTime();
+    const now = this.services.clock.getTime();
     const candidates = entries
       .filter(entry => isEligible(entry, now))
       .map(buildRegion);
-    const update = await updateRegions(geofencing, candidates, position);
-    this.regions = update.regions;
-    this.addedIds.push(...update.addedIds);
+    await this.registerRegions(candidates, position);
 
     const retainedIds = [TEST_REMINDER_ID, ...this.regions.map(({ id }) => id)];
     await this.notifier.removeReminders(id => !retainedIds.includes(id));
     return 'monitoring';
   }
 
-  /**
-   * Reports the entries that the system will not: `fix` is in a region that
-   * movement has just registered, or in one whose exit came late or was false.
-   */
-  async reportInferredEntries(
+  /** Without `events`, as after a save or a launch, it reports nothing. */
+  async reportInferredCrossings(
     fix: LocationFix | null,
-    movementEvents: GeofencingEvent[],
+    events: GeofencingEvent[],
   ): Promise<void> {
     const addedIds = this.addedIds.splice(0);
-    if (fix === null || movementEvents.length === 0) {
+    if (fix === null || events.length === 0) {
       return;
     }
-    const exitedIds = movementEvents.flatMap(event =>
-      event.type === 'exit' ? event.regionId : [],
-    );
+    const displayed = await this.services.notifications.listNotifications();
+    const displayedIds = displayed.map(({ id }) => id);
+    const movement = { events, fix, addedIds, displayedIds };
     await Promise.allSettled(
-      this.regions
-        .filter(({ id }) => addedIds.includes(id) || exitedIds.includes(id))
-        .filter(region => containsFix(region, fix))
-        .map(({ id }) => this.notifier.handleInferredEntry(id)),
+      inferCrossings(this.regions, movement).map(crossing =>
+        this.notifier.handleCrossing(crossing),
+      ),
     );
   }
 
@@ -78,5 +76,20 @@ export class RegionMonitor {
       this.notifier.removeReminders(() => true),
       this.services.geofencing.stopMonitoring(),
     ]);
+  }
+
+  private async registerRegions(
+    candidates: Region[],
+    position: Coordinates | null,
+  ): Promise<void> {
+    const { geofencing } = this.services;
+    await geofencing.startMonitoring();
+    const registered = await geofencing.listRegions();
+    this.regions =
+      position === null
+        ? selectRegisteredRegions(candidates, registered)
+        : selectNearestRegions(candidates, position);
+    const added = await updateRegions(geofencing, registered, this.regions);
+    this.addedIds.push(...added.map(({ id }) => id));
   }
 }

@@ -10,7 +10,7 @@ import { RegionMonitor } from './RegionMonitor';
 import { ReminderHistory } from './ReminderHistory';
 import { ReminderNotifier } from './ReminderNotifier';
 
-type ReminderServices = Pick<
+export type ReminderServices = Pick<
   Services,
   | 'appLifecycle'
   | 'clock'
@@ -68,10 +68,8 @@ export class ReminderEngine {
       return this.refreshRegions();
     }
     this.pendingEvents.add(event);
-    if (event.type === 'enter') {
-      await this.queueTask(() => this.notifier.handleEntry(event.regionId));
-    } else if (event.type === 'exit') {
-      await this.queueTask(() => this.notifier.handleExit(event.regionId));
+    if (event.type !== 'significantChange') {
+      await this.queueTask(() => this.notifier.handleCrossing(event));
     }
     await this.applyFreshFix();
     this.pendingEvents.delete(event);
@@ -96,7 +94,7 @@ export class ReminderEngine {
     const movementEvents = Array.from(this.pendingEvents);
     await this.applyIndex(fix);
     await this.queueTask(() =>
-      this.monitor.reportInferredEntries(fix, movementEvents),
+      this.monitor.reportInferredCrossings(fix, movementEvents),
     );
     await this.queueTask(() => this.notifier.removeTimedOutReminders());
   }

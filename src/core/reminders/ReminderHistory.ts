@@ -1,11 +1,11 @@
 import type { Database } from '../../services/Database';
 import type { BackgroundKey } from '../vault/BackgroundKey';
 
-/** Times are epoch milliseconds, or null before the first occurrence. */
+/** Times are epoch milliseconds. */
 export interface HistoryEntry {
-  /** The last entry into or exit from the place's region. */
-  lastCrossingAt: number | null;
   lastReminderAt: number | null;
+  /** Null unless an exit followed the last reminder. */
+  lastExitAt: number | null;
 }
 
 interface HistoryRow {
@@ -13,10 +13,7 @@ interface HistoryRow {
   blob: Uint8Array;
 }
 
-const EMPTY_ENTRY: HistoryEntry = {
-  lastCrossingAt: null,
-  lastReminderAt: null,
-};
+const EMPTY_ENTRY: HistoryEntry = { lastReminderAt: null, lastExitAt: null };
 
 /** One row per visited place, encrypted with `backgroundKey`. */
 export class ReminderHistory {

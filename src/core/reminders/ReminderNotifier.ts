@@ -1,21 +1,14 @@
-import { MINUTE_MS } from '../../constants/durations';
+import type { GeofencingEvent } from '../../services/Geofencing';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { BackgroundIndex } from '../vault/BackgroundIndex';
 import { buildReminder, REMINDER_TIMEOUT_MS } from './buildReminder';
 import { isEligible } from './eligibility';
-import type { HistoryEntry, ReminderHistory } from './ReminderHistory';
+import { isRepeatedEntry } from './isRepeatedEntry';
+import type { ReminderHistory } from './ReminderHistory';
+import { BOUNDARY_REGION_ID } from './selectRegions';
 
-const SILENT_INTERVAL_MS = 10 * MINUTE_MS;
-
-/** False before a first reminder, and when the clock has moved backwards. */
-function isRepeatedEntry(history: HistoryEntry, now: number): boolean {
-  if (history.lastReminderAt === null || history.lastCrossingAt === null) {
-    return false;
-  }
-  const elapsedMs = now - history.lastCrossingAt;
-  return elapsedMs >= 0 && elapsedMs < SILENT_INTERVAL_MS;
-}
+export type Crossing = Extract<GeofencingEvent, { regionId: string }>;
 
 /** Posts and removes each place's one notification, which has the place's id. */
 export class ReminderNotifier {
@@ -30,47 +23,13 @@ export class ReminderNotifier {
     private readonly history: ReminderHistory,
   ) {}
 
-  async handleEntry(placeId: string): Promise<void> {
-    const { clock, notifications, permissions } = this.services;
-    const now = clock.getTime();
-    const reminder = await this.backgroundIndex.readEntry(placeId).then(
-      entry =>
-        entry !== null && isEligible(entry, now)
-          ? buildReminder(placeId, entry, now)
-          : null,
-      () => buildReminder(placeId, null, now),
-    );
-    if (reminder === null) {
+  async handleCrossing({ type, regionId }: Crossing): Promise<void> {
+    if (regionId === BOUNDARY_REGION_ID) {
       return;
     }
-
-    const isSilent = await this.history.readEntry(placeId).then(
-      history => isRepeatedEntry(history, now),
-      () => false,
-    );
-    await notifications.postNotification({ ...reminder, isSilent });
-    // Without the permission the system has discarded the notification.
-    if ((await permissions.getStatus('notifications')) === 'granted') {
-      await this.history.updateEntry(placeId, {
-        lastCrossingAt: now,
-        lastReminderAt: now,
-      });
-    }
-  }
-
-  /** Handles an entry that a fix shows, unless an event has already done so. */
-  async handleInferredEntry(placeId: string): Promise<void> {
-    const displayed = await this.services.notifications.listNotifications();
-    if (!displayed.some(({ id }) => id === placeId)) {
-      await this.handleEntry(placeId);
-    }
-  }
-
-  async handleExit(placeId: string): Promise<void> {
-    const { clock, notifications } = this.services;
-    const lastCrossingAt = clock.getTime();
-    await notifications.removeNotifications([placeId]);
-    await this.history.updateEntry(placeId, { lastCrossingAt });
+    return type === 'enter'
+      ? this.handleEntry(regionId)
+      : this.handleExit(regionId);
   }
 
   async removeReminders(isObsolete: (id: string) => boolean): Promise<void> {
@@ -102,5 +61,39 @@ export class ReminderNotifier {
         this.removeTimedOutReminders().catch(() => undefined),
       );
     }
+  }
+
+  private async handleEntry(placeId: string): Promise<void> {
+    const { clock, notifications, permissions } = this.services;
+    const now = clock.getTime();
+    const reminder = await this.backgroundIndex.readEntry(placeId).then(
+      entry =>
+        entry !== null && isEligible(entry, now)
+          ? buildReminder(placeId, entry, now)
+          : null,
+      () => buildReminder(placeId, null, now),
+    );
+    if (reminder === null) {
+      return;
+    }
+
+    const isSilent = await this.history.readEntry(placeId).then(
+      history => isRepeatedEntry(history, now),
+      () => false,
+    );
+    await notifications.postNotification({ ...reminder, isSilent });
+    // Without the permission the system has discarded the notification.
+    if ((await permissions.getStatus('notifications')) === 'granted') {
+      await this.history.updateEntry(placeId, {
+        lastReminderAt: now,
+        lastExitAt: null,
+      });
+    }
+  }
+
+  private async handleExit(placeId: string): Promise<void> {
+    const { clock, notifications } = this.services;
+    await notifications.removeNotifications([placeId]);
+    await this.history.updateEntry(placeId, { lastExitAt: clock.getTime() });
   }
 }

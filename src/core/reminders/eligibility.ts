@@ -2,7 +2,7 @@ import type { CodeSummary } from '../../models/code';
 import type { Place } from '../../models/place';
 import { areAllExpired } from '../places/expiry';
 
-export type IneligibilityReason = 'noPin' | 'off' | 'noCode' | 'expired';
+type IneligibilityReason = 'noPin' | 'off' | 'noCode' | 'expired';
 
 /** The fields that an `IndexEntry` and a `PlaceSummary` have in common. */
 interface ReminderFields extends Pick<Place, 'lat' | 'reminderOn'> {

@@ -1,35 +1,29 @@
-import type { Coordinates } from '../../models/coordinates';
 import type { Geofencing, Region } from '../../services/Geofencing';
-import {
-  areRegionsEqual,
-  selectNearestRegions,
-  selectRegisteredRegions,
-} from './regions';
 
-export interface RegionUpdate {
-  regions: Region[];
-  addedIds: string[];
+function hasEqualGeometry(first: Region, second: Region | undefined): boolean {
+  return (
+    second !== undefined &&
+    first.lat === second.lat &&
+    first.lng === second.lng &&
+    first.radiusM === second.radiusM
+  );
 }
 
-/** Selects among `candidates` and registers only the difference. */
+/** Applies only the difference from `registered`. Returns the added regions. */
 export async function updateRegions(
   geofencing: Geofencing,
-  candidates: Region[],
-  position: Coordinates | null,
-): Promise<RegionUpdate> {
-  await geofencing.startMonitoring();
-  const registered = await geofencing.listRegions();
-  const regions =
-    position === null
-      ? selectRegisteredRegions(candidates, registered)
-      : selectNearestRegions(candidates, position);
-
-  const removedIds = registered
-    .map(({ id }) => id)
-    .filter(id => !regions.some(region => region.id === id));
-  const added = regions.filter(
-    region => !registered.some(other => areRegionsEqual(region, other)),
+  registered: Region[],
+  selected: Region[],
+): Promise<Region[]> {
+  const registeredById = new Map(registered.map(region => [region.id, region]));
+  const selectedIds = new Set(selected.map(({ id }) => id));
+  const removedIds = Array.from(registeredById.keys()).filter(
+    id => !selectedIds.has(id),
   );
+  const added = selected.filter(
+    region => !hasEqualGeometry(region, registeredById.get(region.id)),
+  );
+
   // Removal comes first, because the system refuses a region over its limit.
   if (removedIds.length > 0) {
     await geofencing.removeRegions(removedIds);
@@ -37,5 +31,5 @@ export async function updateRegions(
   if (added.length > 0) {
     await geofencing.addRegions(added);
   }
-  return { regions, addedIds: added.map(({ id }) => id) };
+  return added;
 }

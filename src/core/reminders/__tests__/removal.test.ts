@@ -3,6 +3,7 @@ import { getRuntime } from '../../../../test/support/createTestPhone';
 import {
   buildHome,
   createMonitoringPhone,
+  dropExitEvents,
   listNotificationBodies,
   listRegionIds,
   movePhone,
@@ -32,6 +33,21 @@ it('removes the notification on exit', async () => {
 
   expect(listNotificationBodies(phone)).toEqual([]);
 });
+
+it.each([
+  [1550, ['Maple Court: 4821']],
+  [1700, []],
+])(
+  'after a lost exit and a fix at %d m displays %j',
+  async (northM, expectedBodies) => {
+    const phone = await createArrivedPhone();
+    dropExitEvents(phone);
+
+    await movePhone(phone, northM);
+
+    expect(listNotificationBodies(phone)).toEqual(expectedBodies);
+  },
+);
 
 it('removes the notification when its code changes', async () => {
   const phone = await createArrivedPhone();

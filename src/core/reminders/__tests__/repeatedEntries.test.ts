@@ -2,16 +2,12 @@ import { buildPin } from '../../../../test/support/buildPlace';
 import {
   buildHome,
   createMonitoringPhone,
+  dropExitEvents,
   listNotificationBodies,
   movePhone,
   runBackgroundTasks,
 } from '../../../../test/support/reminderActions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../constants/durations';
-
-function dropExitEvents(phone) {
-  phone.geofencing.delivery.getDelayMs = ({ type }) =>
-    type === 'exit' ? null : 0;
-}
 
 async function reenterHome(phone, absenceMs) {
   await movePhone(phone, 800);
@@ -78,6 +74,28 @@ it('alerts on the next day after a lost exit', async () => {
   await movePhone(phone, 1000);
 
   await reenterHome(phone, DAY_MS);
+
+  expect(phone.notifications.alertCount).toBe(2);
+});
+
+it('posts silently for a second entry within an hour and no exit', async () => {
+  const phone = await createMonitoringPhone();
+  dropExitEvents(phone);
+  await movePhone(phone, 1000);
+
+  await reenterHome(phone, 59 * MINUTE_MS);
+
+  expect(listNotificationBodies(phone)).toEqual(['Maple Court: 4821']);
+  expect(phone.notifications.alertCount).toBe(1);
+});
+
+it('alerts 10 minutes after a distant fix has replaced a lost exit', async () => {
+  const phone = await createMonitoringPhone();
+  dropExitEvents(phone);
+  await movePhone(phone, 1000);
+  await movePhone(phone, 0);
+
+  await reenterHome(phone, 10 * MINUTE_MS);
 
   expect(phone.notifications.alertCount).toBe(2);
 });
