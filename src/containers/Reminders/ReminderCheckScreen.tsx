@@ -1,11 +1,53 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Spinner } from '../../components/Spinner';
 import type { ScreenProps } from '../../models/routes';
+import { ReminderCheckList } from './components/ReminderCheckList';
+import { TestReminderButton } from './components/TestReminderButton';
+import { useRegionReport } from './hooks/useRegionReport';
+import { useReminderDiagnosis } from './hooks/useReminderDiagnosis';
 
-// SKELETON
+function ReminderCheckContent(): ReactNode {
+  const { t } = useTranslation();
+  const diagnosis = useReminderDiagnosis();
+  const report = useRegionReport();
+
+  function refetchQueries(): void {
+    diagnosis.refetch();
+    report.refetch();
+  }
+
+  if (diagnosis.isError || report.isError) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          icon={BellOff}
+          title={t('reminders.check.errorTitle')}
+          message={t('reminders.check.errorMessage')}>
+          <Button label={t('common.tryAgain')} onPress={refetchQueries} />
+        </EmptyState>
+      </ScreenScrollView>
+    );
+  }
+  if (diagnosis.data === undefined || report.data === undefined) {
+    return (
+      <View aria-busy className='flex-1 justify-center'>
+        <Spinner size='large' />
+      </View>
+    );
+  }
+  return <ReminderCheckList diagnosis={diagnosis.data} {...report.data} />;
+}
+
 export default function ReminderCheckScreen({
   navigation,
 }: ScreenProps<'ReminderCheck'>): ReactNode {
@@ -13,6 +55,12 @@ export default function ReminderCheckScreen({
   return (
     <Screen>
       <ScreenHeader title={t('reminders.title')} onBack={navigation.goBack} />
+      <View className='flex-1'>
+        <ReminderCheckContent />
+      </View>
+      <ScreenFooter>
+        <TestReminderButton />
+      </ScreenFooter>
     </Screen>
   );
 }

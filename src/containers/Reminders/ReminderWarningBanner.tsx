@@ -1,6 +1,63 @@
 import type { ReactNode } from 'react';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
 
-// SKELETON
+import { Banner } from '../../components/Banner';
+import { showErrorToast } from '../../components/toast';
+import { isEligible } from '../../core/reminders/eligibility';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useServices } from '../../hooks/useServices';
+import { usePlaces } from '../../reducers/PlacesProvider';
+import { useReminderDiagnosis } from './hooks/useReminderDiagnosis';
+
+function LocationDeniedBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+
+  function openSettings(): void {
+    permissions
+      .openAppSettings()
+      .catch(() => showErrorToast(t('reminders.actionFailed')));
+  }
+
+  return (
+    <Banner
+      icon={MapPinOff}
+      title={t('reminders.locationDenied.title')}
+      message={t('reminders.locationDenied.message')}
+      actions={[{ label: t('common.openSettings'), onPress: openSettings }]}
+    />
+  );
+}
+
+/** Warns when location is denied, or when a reminder is on but cannot fire. */
 export function ReminderWarningBanner(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const now = useServices().clock.getTime();
+  const places = usePlaces();
+  const { data: diagnosis } = useReminderDiagnosis();
+  if (diagnosis === undefined) {
+    return null;
+  }
+
+  const { preconditions, problems } = diagnosis;
+  if (problems[0] === 'location' && preconditions.location !== 'undetermined') {
+    return <LocationDeniedBanner />;
+  }
+  if (problems.length === 0 || !places.some(place => isEligible(place, now))) {
+    return null;
+  }
+  return (
+    <Banner
+      title={t('reminders.warning.title')}
+      message={t(`reminders.problems.${problems[0]}`)}
+      actions={[
+        {
+          label: t('reminders.warning.action'),
+          onPress: () => navigation.navigate('ReminderCheck'),
+        },
+      ]}
+    />
+  );
 }

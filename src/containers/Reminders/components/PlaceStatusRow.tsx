@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components/ListRow';
+import type { Tone } from '../../../components/tones';
+import type {
+  PlaceStatus,
+  WatchStatus,
+} from '../../../core/reminders/listPlaceStatuses';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatter } from '../../../hooks/useFormatter';
+
+const STATUS_TONES: Partial<Record<WatchStatus, Tone>> = {
+  registered: 'success',
+  unregistered: 'warning',
+  expired: 'danger',
+};
+
+interface PlaceStatusRowProps extends PlaceStatus {
+  lastReminderAt: number | null;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function PlaceStatusRow({
+  place,
+  status,
+  lastReminderAt,
+  isFirst,
+  isLast,
+}: PlaceStatusRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+
+  function formatSubtitle(): string | undefined {
+    if (lastReminderAt !== null) {
+      const time = formatter.formatDateTime(lastReminderAt);
+      return t('reminders.check.lastReminder', { time });
+    }
+    return status === 'registered'
+      ? t('reminders.check.noReminderYet')
+      : undefined;
+  }
+
+  return (
+    <View
+      className={clsx(
+        'border-fill bg-surface',
+        isFirst ? 'rounded-t-card' : 'border-t',
+        isLast && 'rounded-b-card',
+      )}>
+      <ListRow
+        title={place.name}
+        subtitle={formatSubtitle()}
+        badge={{
+          label: t(`reminders.statuses.${status}`),
+          tone: STATUS_TONES[status],
+        }}
+        onPress={() =>
+          navigation.navigate('PlaceDetail', { placeId: place.id })
+        }
+      />
+    </View>
+  );
+}
