@@ -31,7 +31,13 @@ const spacingSteps = Array.from(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./src/**/*.{ts,tsx}', './dev/fakes/views/*.tsx'],
+  // Tailwind would read a regular expression in src/core as a class name.
+  content: [
+    './src/**/*.tsx',
+    './src/{components,containers}/**/*.ts',
+    './dev/fakes/views/*.tsx',
+    '!./src/**/__tests__/**',
+  ],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
