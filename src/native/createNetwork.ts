@@ -13,7 +13,17 @@ export function createNetwork(): Network {
 
   return {
     isConnected: async () => isStateConnected(await NetInfo.fetch()),
-    onConnectionChange: listener =>
-      NetInfo.addEventListener(state => listener(isStateConnected(state))),
+
+    // NetInfo also reports the initial state and changes of signal strength.
+    onConnectionChange(listener) {
+      let wasConnected = true;
+      return NetInfo.addEventListener(state => {
+        const isConnected = isStateConnected(state);
+        if (isConnected !== wasConnected) {
+          wasConnected = isConnected;
+          listener(isConnected);
+        }
+      });
+    },
   };
 }

@@ -9,7 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import type { DatePickerProps } from '../../services/NativeViews';
 
-/** `dismiss` rejects when the Activity, and with it the dialog, is gone. */
+/** `dismiss` rejects while the Activity is stopped; its return retries. */
 function dismissDialog(mode: DatePickerProps['mode']): void {
   DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
 }
