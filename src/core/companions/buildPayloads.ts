@@ -66,7 +66,7 @@ export function buildWatchPlace(
   };
 }
 
-/** Takes the `places` that have a code, in order, until the payload is full. */
+/** Takes the `places` that have a code, and drops the last ones until it fits. */
 export function buildWatchPayload(
   places: WatchPlace[],
   tintId: TintId,
@@ -74,15 +74,11 @@ export function buildWatchPayload(
   const payload: WatchPayload = {
     tintColor: TINTS[tintId].fill,
     revealTimeoutMs: REVEAL_TIMEOUT_MS,
-    places: [],
+    places: places.filter(({ codes }) => codes.length > 0),
   };
   let byteCount = countJsonBytes(payload);
-  for (const place of places.filter(({ codes }) => codes.length > 0)) {
-    byteCount += countJsonBytes(place) + ','.length;
-    if (byteCount > MAX_WATCH_PAYLOAD_BYTE_COUNT) {
-      break;
-    }
-    payload.places.push(place);
+  while (byteCount > MAX_WATCH_PAYLOAD_BYTE_COUNT) {
+    byteCount -= countJsonBytes(payload.places.pop()) + ','.length;
   }
   return payload;
 }

@@ -12,7 +12,9 @@ const library = NetInfo as unknown as Record<string, jest.Mock>;
 it('disables the reachability request', () => {
   createNetwork();
 
-  expect(library.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+  expect(library.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(
+    false,
+  );
 });
 
 it('reports only changes of the connection', () => {
