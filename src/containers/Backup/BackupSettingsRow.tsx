@@ -4,17 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLastBackupText } from './hooks/useLastBackupText';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSettings } from '../../hooks/useSettings';
 
 export function BackupSettingsRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const lastBackupText = useLastBackupText();
+  const formatter = useFormatter();
+  const { lastBackupAt } = useSettings();
+  const time =
+    lastBackupAt && formatter.formatDateTime(Date.parse(lastBackupAt));
+
   return (
     <ListRow
       icon={Archive}
       title={t('backup.title')}
-      subtitle={lastBackupText}
+      subtitle={time ? t('backup.lastBackup', { time }) : t('backup.noBackup')}
       onPress={() => navigation.navigate('Backup')}
     />
   );

@@ -34,7 +34,7 @@ export async function saveBackup(
   const snapshot = createSnapshot(vault, now, options.arePhotosIncluded);
 
   const result = await files.saveFile({
-    name: `doorpin-backup-${formatISO(now, { representation: 'date' })}.doorpin`,
+    name: `backup-${formatISO(now, { representation: 'date' })}.doorpin`,
     bytes: await encryptBackup(cryptography, snapshot, options),
   });
   if (result === 'cancelled') {

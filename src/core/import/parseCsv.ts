@@ -14,6 +14,9 @@ import {
   mergeResults,
 } from './parseResult';
 
+/** Tells a data row that was sorted above the header from a title or a year. */
+const KEYPAD_CELL = /^(?!20\d\d$)[A-Z#*]?\d[\dA-Z#*]{2,6}$/;
+
 function resolveRow(cells: string[], header: CsvHeader): ParseResult {
   const text = cells.filter(Boolean).join(', ');
   const entry = parseRow(cells, header);
@@ -49,7 +52,10 @@ function selectDataRows(rows: string[][], header: CsvHeader): string[][] {
   return rows
     .map(cells => cells.map(cell => cell.trim()))
     .filter(cells => cells.some(Boolean))
-    .slice(header.rowIndex + 1)
+    .filter(
+      (cells, index) =>
+        index > header.rowIndex || KEYPAD_CELL.test(cells[code]),
+    )
     .filter(
       cells =>
         cells[name] !== header.titles[name] ||

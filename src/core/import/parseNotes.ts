@@ -60,10 +60,13 @@ function resolvePlaceName(
 }
 
 function isPlaceCertain(line: NoteLine, heading: Heading | undefined): boolean {
+  if (heading !== undefined) {
+    return heading.isCertain;
+  }
   // `Garage: 4821` is a place, but `The door code is 4821` does not say whose.
   return (
-    heading?.isCertain ??
-    (line.entries[0].placeName !== '' || !containsWord(line.text, COPULA))
+    line.entries[0].placeName !== '' ||
+    (line.entries.length === 1 && !containsWord(line.text, COPULA))
   );
 }
 

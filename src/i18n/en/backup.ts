@@ -41,7 +41,7 @@ export const backup = {
   suggestion: {
     firstTitle: 'Your codes are only on this phone',
     outdatedTitle: 'You have changes that aren’t backed up',
-    message: 'A backup brings them back if you lose your phone.',
+    message: 'Keep a copy in case you lose your phone.',
     action: 'Back up',
   },
   restore: {
@@ -66,7 +66,7 @@ export const backup = {
     confirm_zero: 'Restore',
     confirm_one: 'Restore {{count, number}} place',
     confirm_other: 'Restore {{count, number}} places',
-    done: 'Backup restored',
+    done: 'Backup restored.',
     upToDateTitle: 'Nothing to restore',
     upToDateMessage:
       'Everything in this backup is already on this phone, or is newer here.',

@@ -2,7 +2,7 @@ export const importing = {
   title: 'Import',
   introTitle: 'Bring your codes in',
   introMessage:
-    'Paste the note where you keep them. It’s read on this phone, and you check everything before it’s saved.',
+    'Paste the note where you keep them. You’ll check everything before it’s saved.',
   notesLabel: 'Your notes',
   notesPlaceholder:
     'For example:\nMum: 4821\nCedar Ridge gate #0482\nGym locker 36-24-12',
@@ -45,8 +45,8 @@ export const importing = {
     save_zero: 'Save',
     save_one: 'Save {{count, number}} code',
     save_other: 'Save {{count, number}} codes',
-    saved_one: 'Saved {{count, number}} code',
-    saved_other: 'Saved {{count, number}} codes',
+    saved_one: '{{count, number}} code saved.',
+    saved_other: '{{count, number}} codes saved.',
   },
   review: {
     title: 'Needs a look',

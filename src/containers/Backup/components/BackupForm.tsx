@@ -15,7 +15,6 @@ import type { SavedBackup } from '../../../core/backup/saveBackup';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { backupFormSchema } from '../../../models/backup';
 import { useBackupSave } from '../hooks/useBackupSave';
-import { useLastBackupText } from '../hooks/useLastBackupText';
 import { BackupErrorBanner } from './BackupErrorBanner';
 import { PassphraseField } from './PassphraseField';
 import { ProgressBar } from './ProgressBar';
@@ -27,7 +26,6 @@ export function BackupForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const lastBackupText = useLastBackupText();
   const confirmationRef = useRef<TextInput>(null);
   const { startBackup, isPending, percent, error } = useBackupSave(onSaved);
   const form = useFormik({
@@ -85,7 +83,7 @@ export function BackupForm({
           <ListRow
             icon={ArchiveRestore}
             title={t('backup.restore.action')}
-            subtitle={lastBackupText}
+
             onPress={() => navigation.navigate('Restore')}
           />
         </Card>

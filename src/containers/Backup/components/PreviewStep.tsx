@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenIntro } from '../../../components/ScreenIntro';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SelectionChips } from '../../../components/SelectionChips';
 import { selectDefaultKeys } from '../../../core/backup/planRestore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Backup } from '../../../models/backup';
@@ -41,6 +42,10 @@ export function PreviewStep({
     setSelectedKeys(nextKeys);
   }
 
+  function checkAllItems(isChecked: boolean): void {
+    setSelectedKeys(new Set(isChecked ? items.map(item => item.key) : []));
+  }
+
   if (items.length === 0) {
     return (
       <ScreenScrollView>
@@ -59,10 +64,16 @@ export function PreviewStep({
           data={items}
           keyExtractor={item => item.key}
           ListHeaderComponent={
-            <ScreenIntro
-              title={t('backup.restore.previewTitle')}
-              message={t('backup.restore.previewMessage', { time })}
-            />
+            <>
+              <ScreenIntro
+                title={t('backup.restore.previewTitle')}
+                message={t('backup.restore.previewMessage', { time })}
+              />
+              <SelectionChips
+                rowCount={items.length}
+                onCheckAll={checkAllItems}
+              />
+            </>
           }
           ListFooterComponent={<View className='h-6' />}
           renderItem={({ item, index }) => (

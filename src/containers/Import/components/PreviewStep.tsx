@@ -1,8 +1,11 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
 
 import { CardSegment } from '../../../components/CardSegment';
+import { ScreenIntro } from '../../../components/ScreenIntro';
+import { SelectionChips } from '../../../components/SelectionChips';
 import { Sheet } from '../../../components/Sheet';
 import {
   acceptCandidate,
@@ -24,7 +27,6 @@ import { AmbiguousLineCard } from './AmbiguousLineCard';
 import { EntryForm, type EntryFormProps } from './EntryForm';
 import { EntryRow } from './EntryRow';
 import { PreviewFooter } from './PreviewFooter';
-import { PreviewHeader } from './PreviewHeader';
 
 interface PreviewStepProps {
   preview: ImportPreview;
@@ -37,6 +39,7 @@ export function PreviewStep({
   onChange,
   onSaved,
 }: PreviewStepProps): ReactNode {
+  const { t } = useTranslation();
   const { vault } = useRuntime();
   const listRef = useRef<FlashListRef<PreviewRow | AmbiguousLine>>(null);
   const [editor, setEditor] = useState<EntryFormProps | null>(null);
@@ -99,12 +102,18 @@ export function PreviewStep({
           getItemType={item => ('entry' in item ? 'row' : 'line')}
           renderItem={({ item, index }) => renderItem(item, index)}
           ListHeaderComponent={
-            <PreviewHeader
-              rows={rows}
-              onCheckAll={isChecked =>
-                onChange(checkAllRows(preview, isChecked))
-              }
-            />
+            <View className='pb-2'>
+              <ScreenIntro
+                title={t('importing.preview.title', { count: rows.length })}
+                message={t('importing.preview.message', { count: rows.length })}
+              />
+              <SelectionChips
+                rowCount={rows.length}
+                onCheckAll={isChecked =>
+                  onChange(checkAllRows(preview, isChecked))
+                }
+              />
+            </View>
           }
           ListFooterComponent={<View className='h-6' />}
         />

@@ -104,7 +104,7 @@ describe('saveBackup', () => {
     await savePhoneBackup(phone);
 
     const [{ name, bytes }] = phone.files.savedFiles;
-    expect(name).toBe('doorpin-backup-2027-01-08.doorpin');
+    expect(name).toBe('backup-2027-01-08.doorpin');
     expect(decodeUtf8(bytes)).toMatch(/DOORPIN/);
     expect(decodeUtf8(bytes)).not.toMatch(/Maple|4821/);
   });

@@ -15,6 +15,7 @@ import type {
   ValidatedColumn,
 } from '../../../models/importEntry';
 import { CATEGORIES } from '../../../models/place';
+import { normalizeCharacters } from '../normalizeCharacters';
 import type { CsvHeader } from './findHeader';
 
 /** `="0070"` and `'0070` make a spreadsheet keep the leading zeros. */
@@ -38,7 +39,9 @@ const COLUMN_RULES: [ValidatedColumn, keyof ImportEntry, Schema][] = [
 ];
 
 function parseCoordinate(cell: string): number {
-  return cell === '' ? NaN : Number(cell.replace(',', '.').replace('−', '-'));
+  return cell === ''
+    ? NaN
+    : Number(normalizeCharacters(cell).replace(',', '.'));
 }
 
 function splitTags(text: string): string[] {
@@ -59,7 +62,7 @@ export function parseRow(cells: string[], header: CsvHeader): ImportEntry {
   return {
     placeName: getCell('name').replace(/\s+/g, ' '),
     label: getCell('label').replace(/\s+/g, ' '),
-    value: getCell('code').replace(TEXT_CELL, '$1$2'),
+    value: normalizeCharacters(getCell('code')).replace(TEXT_CELL, '$1$2'),
     ...(category && { category }),
     ...(tags.length > 0 && { tags }),
     ...(getCell('notes') !== '' && { notes: getCell('notes') }),

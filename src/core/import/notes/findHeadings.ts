@@ -12,6 +12,7 @@ import {
   containsWord,
   TITLE_WORD,
   UNCERTAINTY_WORD,
+  UNIT_WORD,
 } from './vocabulary';
 
 export type NoteLine = SourceLine & ParsedLine;
@@ -29,7 +30,12 @@ function hasCodes(line: NoteLine): boolean {
 
 /** True for `Gate: 2580` and `Bike room: 2580`, false for `Mum: 2580`. */
 function startsWithLabel({ entries: [{ placeName }] }: NoteLine): boolean {
-  return placeName === '' || containsLabelWord(placeName.split(' ')[0]);
+  const [firstWord] = placeName.split(' ');
+  return (
+    placeName === '' ||
+    containsLabelWord(firstWord) ||
+    UNIT_WORD.test(firstWord)
+  );
 }
 
 /** True for a line such as `Host: Maria` or `Wifi on the fridge`. */

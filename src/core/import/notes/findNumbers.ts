@@ -29,7 +29,7 @@ const ADDRESS_PATTERNS = Object.values({
   ordinal: /\b\d{1,3}(?:st|nd|rd|th|er|e|ème)\b/g,
   britishOrCanadianPostcode: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b/g,
   zipCode: /(?<=[a-z],? [A-Z]{2} )\d{5}(?:-\d{4})?\b/g,
-  europeanPostcode: /(?<=, )\d{3} ?\d{1,2}(?= \p{Lu})/gu,
+  europeanPostcode: /(?<=\b\d{1,3}[^,\d]{0,30}, )\d{3} ?\d{1,2}(?= \p{Lu})/gu,
 });
 
 const LETTER = 'A-Za-zÀ-ɏЀ-ӿ';

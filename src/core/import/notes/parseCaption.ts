@@ -16,7 +16,7 @@ export interface Caption {
 }
 
 const CONTENT = /[\p{L}\d](?:.*[\p{L}\p{M}\d])?/u;
-const FIELD_SEPARATOR = /: | [-|/>] /;
+const FIELD_SEPARATOR = /: | [-/>] | ?[;|] ?/;
 /** The `B` of `gate B`, or the `112` of `locker 112`. */
 const IDENTIFIER = /^#?(?:[A-Z]|\d{1,4}[A-Z]?),?$/;
 

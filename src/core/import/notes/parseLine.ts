@@ -58,15 +58,24 @@ function parseCode(value: string, captionText: string): ParsedLine {
   };
 }
 
-/** Reads `Mum gate 4821`, `Mum 4821 (gate)` and `4821 - Mum gate`. */
+/** Reads `4821 - Mum` and `4821 back door`. */
+function parseLeadingCode(
+  { value, index }: NumberMatch,
+  content: string,
+): ParsedLine {
+  const captionText = content.slice(index + value.length);
+  const { entries, isCertain } = parseCode(value, captionText);
+  return {
+    entries,
+    isCertain: isCertain && findEvidence(captionText) !== 'none',
+  };
+}
+
+/** Reads `Mum gate 4821` and `Mum 4821 (gate)`. */
 function parseSingleCode(
   { value, prefix }: NumberMatch,
   suffix: string,
 ): ParsedLine {
-  if (trimPunctuation(prefix) === '') {
-    const { entries, isCertain } = parseCode(value, suffix);
-    return { entries, isCertain: isCertain && findEvidence(suffix) !== 'none' };
-  }
   const { entries, isCertain } = parseCode(value, prefix);
   const { placeName, label } = parseCaption(suffix);
   if (entries[0].label === '' && placeName === '' && label !== '') {
@@ -95,13 +104,19 @@ function parseSeveralCodes({ numbers, suffix }: NumberMatches): ParsedLine {
   };
 }
 
+function parseContent(content: string): ParsedLine {
+  const { numbers, suffix } = findCodes(content);
+  if (numbers.length !== 1) {
+    return parseSeveralCodes({ numbers, suffix });
+  }
+  return trimPunctuation(numbers[0].prefix) === ''
+    ? parseLeadingCode(numbers[0], content)
+    : parseSingleCode(numbers[0], suffix);
+}
+
 export function parseLine(text: string): ParsedLine {
   const content = removeContactDetails(text);
-  const matches = findCodes(content);
-  const { entries, isCertain } =
-    matches.numbers.length === 1
-      ? parseSingleCode(matches.numbers[0], matches.suffix)
-      : parseSeveralCodes(matches);
+  const { entries, isCertain } = parseContent(content);
   return {
     entries,
     isCertain:

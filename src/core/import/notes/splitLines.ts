@@ -1,3 +1,5 @@
+import { normalizeCharacters } from '../normalizeCharacters';
+
 export interface SourceLine {
   /** Without its indentation and list marker. */
   text: string;
@@ -7,23 +9,11 @@ export interface SourceLine {
 }
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
-const FULL_WIDTH = /[\uFF01-\uFF5E]+/g;
-const ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
-const DASH = /[\u2010-\u2015\u2212]/g;
 const MARKDOWN = /^#+ (?!\d{3})|\*\*([^*]{1,80})\*\*/g;
+const NAME_FIELD = /^(?:name|place|location): (?=\D)/i;
 const LIST_MARKER =
   /^(?:[-•◦▪‣·・>☐☑☒✓✔✅] ?|[*+] |\*(?=[a-z]{2})|\[[ x]?\] ?|\d{1,2}[.)](?!\d) ?|[a-z]\) ){1,3}/i;
 const CONTENT = /[\p{L}\d]/u;
-
-function normalizeCharacters(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(INVISIBLE, '')
-    .replace(FULL_WIDTH, characters => characters.normalize('NFKC'))
-    .replace(ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
-    .replace(DASH, '-');
-}
 
 function buildSourceLine(
   rawLine: string,
@@ -34,7 +24,8 @@ function buildSourceLine(
     .trim()
     .replace(/\t+/g, ' | ')
     .replace(/\s+/g, ' ')
-    .replace(MARKDOWN, '$1');
+    .replace(MARKDOWN, '$1')
+    .replace(NAME_FIELD, '');
   const text = content.replace(LIST_MARKER, '');
   return {
     text,

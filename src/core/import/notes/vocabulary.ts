@@ -23,9 +23,8 @@ export const LABEL_WORD = createWordPattern(`
   main inner outer upstairs downstairs port porten .{0,12}dörr gård grind larm
   förråd tvättstuga .{0,12}lås dør ovi porte portail grille entrée cour
   interphone alarme cadenas .{0,12}tür tor hoftor eingang schlüssel.{0,8} spind
-  .{0,12}schloss
-  puerta portal portón garaje alarma porta portão portone cancello .{0,8}deur
-  poort домофон дверь ворота שער דלת 玄関 オートロック 门禁 현관
+  .{0,12}schloss immeuble puerta portal portón garaje alarma porta portão
+  portone cancello .{0,8}deur poort домофон дверь ворота שער דלת 玄関 オートロック 门禁 현관
 `);
 
 /** Can start a label, but is no label by itself. */
@@ -71,7 +70,8 @@ export const UNCERTAINTY_WORD = createWordPattern(`
   promo discount coupon voucher verification otp error zip zipcode postcode
   postal plz postnummer tel tél phone mobile cell call ext extension check-?in
   check-?out rent price cost total deposit budget balance born birthday not
-  maybe or then press puis expired changed wrong
+  maybe or then press puis expired changed wrong salary score steps weight
+  mileage meter year number
 `);
 
 /** Suggests that a code is not the current one. */

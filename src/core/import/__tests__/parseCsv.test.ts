@@ -1,0 +1,116 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { parseCsv } from '../parseCsv';
+
+const CLEAN_RESULT = {
+  entries: [
+    { placeName: 'Mum', label: '', value: '0070' },
+    { placeName: 'Gym', label: '', value: '4821#' },
+  ],
+  ambiguousLines: [],
+};
+
+describe('parseCsv', () => {
+  it.each([
+    ['commas', 'name,code\nMum,0070\nGym,4821#\n'],
+    ['semicolons', 'name;code\nMum;0070\nGym;4821#'],
+    ['tabs', 'name\tcode\nMum\t0070\nGym\t4821#'],
+    ['a byte-order mark', '\uFEFF"name","code"\nMum,0070\nGym,4821#'],
+    ['mixed line endings', 'name,code\r\nMum,0070\nGym,4821#\r'],
+    ['another header case and order', ' CODE , Name\n0070 , Mum\n4821#,Gym'],
+    ['a title row', 'Door codes, 2027\n\nname;code\nMum;0070\nGym;4821#'],
+    ['empty rows', '\n,\nname,code\n\nMum,0070\n , \nGym,4821#\n\n'],
+    ['a row sorted above the header', 'Mum,0070\nname,code\nGym,4821#'],
+    ['full-width digits', 'name,code\nMum,００７０\nGym,４８２１＃'],
+    ['a repeated header', 'name,code\nMum,0070\nname,code\nGym,4821#'],
+    ['an unknown column', 'name,zip code,code\nMum,90210,0070\nGym,,4821#'],
+    ['a text formula', 'name,code\nMum,="0070"\nGym,4821#'],
+  ])('reads a file with %s', (_description, text) => {
+    expect(parseCsv(text)).toStrictEqual(CLEAN_RESULT);
+  });
+
+  it('reads the optional columns', () => {
+    const text = readFileSync(join(__dirname, 'fixtures', 'codes.csv'), 'utf8');
+
+    expect(parseCsv(text).entries[0]).toStrictEqual({
+      placeName: 'Björkvägen 5',
+      label: 'Gate',
+      value: '0070',
+      category: 'home',
+      tags: ['family', 'deliveries'],
+      notes: 'Third floor',
+      lat: 59.3326,
+      lng: 18.0649,
+    });
+  });
+
+  it('reads coordinates with decimal commas', () => {
+    const { entries } = parseCsv(
+      'name;code;latitude;longitude\nMum;0070;38,7;-9,1',
+    );
+
+    expect(entries).toMatchObject([{ lat: 38.7, lng: -9.1 }]);
+  });
+
+  it('keeps an unknown category as a tag', () => {
+    const { entries } = parseCsv('name,code,category\nMum,0070,Clients');
+
+    expect(entries).toMatchObject([{ tags: ['Clients'] }]);
+  });
+
+  it.each([
+    ['code', 'name,label\nMum,Gate'],
+    ['name', 'label;code\nGate;0070'],
+  ])('names the missing column %s', (column, text) => {
+    expect(parseCsv(text).error).toEqual({ reason: 'missingColumn', column });
+  });
+
+  it('names the row of an unclosed quote', () => {
+    expect(parseCsv('name,code\nMum,0070\n"Gym,4821\nDad,1111').error).toEqual({
+      reason: 'invalidQuotes',
+      rowNumber: 3,
+    });
+  });
+
+  it.each([
+    [',0070,,', 'name'],
+    ['Mum,,,', 'code'],
+    ['Mum,4.82E+11,,', 'code'],
+    ['Mum,0070,91,18', 'latitude'],
+    ['Mum,0070,59,', 'longitude'],
+  ])('offers the row %j for review and names its %s', (row, invalidColumn) => {
+    expect(parseCsv(`name,code,latitude,longitude\n${row}`)).toMatchObject({
+      entries: [],
+      ambiguousLines: [{ invalidColumn }],
+    });
+  });
+
+  it('removes an invalid pin from the candidate', () => {
+    const { ambiguousLines } = parseCsv(
+      'name,code,latitude,longitude\nMum,0070,91,18',
+    );
+
+    expect(ambiguousLines[0].candidates).toStrictEqual([
+      { placeName: 'Mum', label: '', value: '0070' },
+    ]);
+  });
+
+  it('offers a row with an unquoted delimiter for review', () => {
+    expect(parseCsv('name,code\nMrs T, Mill Lane,0070')).toMatchObject({
+      entries: [],
+      ambiguousLines: [
+        { candidates: [{ value: 'Mill Lane' }, { value: '0070' }] },
+      ],
+    });
+  });
+
+  it('offers a second code column for review', () => {
+    expect(parseCsv('name,code,Alarm code\nMum,0070,9911')).toMatchObject({
+      entries: [{ value: '0070' }],
+      ambiguousLines: [
+        { candidates: [{ label: 'Alarm code', value: '9911' }] },
+      ],
+    });
+  });
+});

@@ -1,0 +1,158 @@
+import { parseNotes } from '../parseNotes';
+
+// The notes are invented and model-labelled.
+
+/** Builds a result from entries written as `name|label|value`. */
+function buildResult(...entryTexts: string[]) {
+  const entries = entryTexts.map(text => {
+    const [placeName, label, value] = text.split('|');
+    return { placeName, label, value };
+  });
+  return { entries, ambiguousLines: [] };
+}
+
+describe('parseNotes, for one line', () => {
+  it.each([
+    ['Mum: 4821', 'Mum||4821'],
+    ['Cedar Ridge gate #0482', 'Cedar Ridge|gate|#0482'],
+    [
+      '4120 Alder Dr Apt #214 - gate *7391',
+      '4120 Alder Dr Apt #214|gate|*7391',
+    ],
+    ['gym locker 36-24-12', 'gym|locker|36-24-12'],
+    ['Léa digicode 12A34', 'Léa|digicode|12A34'],
+    ['Elsa portkod 0719 (till kl 21), lgh 1203', 'Elsa|portkod|0719'],
+    [
+      'Mrs T, 14 Mill Lane, keysafe C2079X, tel 07700 900123',
+      'Mrs T, 14 Mill Lane|keysafe|C2079X',
+    ],
+    ['Bike lock 0070', 'Bike lock||0070'],
+    ['Elm Court street door 4821#', 'Elm Court|street door|4821#'],
+    ['Elm Street door 4821#', 'Elm Street|door|4821#'],
+    ['Mum 4821 (back door)', 'Mum|back door|4821'],
+    ['Mum: 4821, ring twice', 'Mum||4821'],
+    ['4821 - Mum', 'Mum||4821'],
+    ['2. Uncle Joe – #1122', 'Uncle Joe||#1122'],
+    ['- [x] 🏠 **Home** 1357', 'Home||1357'],
+    ['Lake house\tgate\t7781', 'Lake house|gate|7781'],
+    ['Lake\u00A0house\u00A0:\u00A07781', 'Lake house||7781'],
+    ['Gym locker 112: 36 24 12', 'Gym|locker 112|36 24 12'],
+    ['Unit 1204: 5580', 'Unit 1204||5580'],
+    [
+      'Storgatan 112, 113 59 Stockholm, port 3846',
+      'Storgatan 112, 113 59 Stockholm|port|3846',
+    ],
+    ['Sarah (555) 013-0142 gate 8841', 'Sarah|gate|8841'],
+    ['The gate code for Maple Court is 4821.', 'Maple Court|gate|4821'],
+    ['[12/03/2026, 14:02] Anna: the door code is 4821', 'Anna|door|4821'],
+    ['東京ビル\u3000暗証番号：１２３４', '東京ビル||1234'],
+    ['البيت: ٤٨٢١', 'البيت||4821'],
+  ])('reads %j as %s', (text, expected) => {
+    expect(parseNotes(text)).toStrictEqual(buildResult(expected));
+  });
+
+  it('reads several labelled codes', () => {
+    expect(parseNotes('Björkvägen 5 port 3846 gård 9051')).toStrictEqual(
+      buildResult('Björkvägen 5|port|3846', 'Björkvägen 5|gård|9051'),
+    );
+  });
+
+  it.each([
+    ['Willow Park 2048 7315', ['2048', '7315', '2048 7315']],
+    ['Storage 214 5580', ['5580', '214 5580']],
+    [
+      'The door code is the last 4 digits of your phone. Booking 884213.',
+      ['884213'],
+    ],
+    ['Hi Sam! Your door code is 482913.', ['482913']],
+    ['The door code is 4821', ['4821']],
+    ['Office 5678 (was 1234)', ['5678', '1234']],
+    ['Office: 1234 then press #', ['1234']],
+    ['4821 gate, 0070 Mum', ['4821', '0070']],
+    ['Gate 4821, door 0070', ['4821', '0070']],
+    ['Mum 4821?', ['4821']],
+    ['Mum 4821, Dad 5555', ['4821', '5555']],
+    ['Plumber 07700 900123', ['07700 900123']],
+    ['Sarah - 555-0142', ['555-0142']],
+    ['Wifi: sunshine99', ['sunshine99']],
+    ['Meeting room 1204', ['1204']],
+    ['Summer 2026', ['2026']],
+    ['Paid Tom £1250', ['1250']],
+    ['11359 Stockholm', ['11359']],
+    ['Shed: HERON', ['HERON']],
+    ['The gate code is four eight two one', []],
+    [`${'A'.repeat(61)}: 4821`, ['4821']],
+  ])('offers %j for review with %j', (text, values) => {
+    expect(parseNotes(text)).toMatchObject({
+      entries: [],
+      ambiguousLines: [{ text, candidates: values.map(value => ({ value })) }],
+    });
+  });
+
+  it.each(['Buy 2 eggs', 'Check-in 15:00', 'Door codes', '-----'])(
+    'ignores %j',
+    text => {
+      expect(parseNotes(text)).toStrictEqual(buildResult());
+    },
+  );
+});
+
+describe('parseNotes, for several lines', () => {
+  it.each([
+    [
+      'a list under a heading',
+      'Dune Cottage\n- Gate: 2580#\n- Lockbox: 0913',
+      ['Dune Cottage|Gate|2580#', 'Dune Cottage|Lockbox|0913'],
+    ],
+    [
+      'headings without markers, with CRLF',
+      'Cabin:\r\ngate 3344\r\nFlat:\r\ndoor 7788',
+      ['Cabin|gate|3344', 'Flat|door|7788'],
+    ],
+    [
+      'named fields',
+      'Name: Cabin\nApartment code: 3344',
+      ['Cabin|Apartment|3344'],
+    ],
+    ['Markdown', '## Cabin\n\n**Gate:** 3344', ['Cabin|Gate|3344']],
+    [
+      'details between a heading and its code',
+      'Cabin\n12 Beach Road\nCheck-in 15:00\nGate: 3344',
+      ['Cabin|Gate|3344'],
+    ],
+    [
+      'an unknown label among known ones',
+      'Work\n- Lobby 9035\n- Loading bay *2207',
+      ['Work|Lobby|9035', 'Work|Loading bay|*2207'],
+    ],
+    [
+      'a title',
+      'Door codes\n- Mum: 4821\n- Garage: 5555',
+      ['Mum||4821', 'Garage||5555'],
+    ],
+    [
+      'a heading over named places',
+      'Tuesday\n- Anna 1122\n- Cleo gate 5566',
+      ['Anna||1122', 'Cleo|gate|5566'],
+    ],
+    [
+      'a new paragraph',
+      'Cabin\nGate 3344\n\nBike lock 0042',
+      ['Cabin|Gate|3344', 'Bike lock||0042'],
+    ],
+    [
+      'codes on their own lines',
+      'Cabin\nGate:\n3344\n\nDad\n0070',
+      ['Cabin|Gate|3344', 'Dad||0070'],
+    ],
+  ])('reads %s', (_description, text, expected) => {
+    expect(parseNotes(text)).toStrictEqual(buildResult(...expected));
+  });
+
+  it('does not take a sentence as the name of the code under it', () => {
+    expect(parseNotes('Hi Anna, welcome!\nDoor code: 4821')).toMatchObject({
+      entries: [],
+      ambiguousLines: [{ text: 'Door code: 4821' }],
+    });
+  });
+});
