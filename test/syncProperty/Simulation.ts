@@ -25,7 +25,7 @@ export class Simulation {
     await flushPromises();
   }
 
-  /** Relaunches each device online and lets it finish one undisturbed run. */
+  /** Relaunches each device online and lets it finish one run without faults. */
   async syncEachDevice() {
     for (const device of this.devices) {
       device.phone.network.isOnline.setValue(true);

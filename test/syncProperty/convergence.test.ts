@@ -83,7 +83,7 @@ async function checkSequence(clockOffsetsMs: number[], commands: Command[]) {
     for (const command of commands) {
       await simulation.runCommand(command);
     }
-    // The first round uploads every device's revisions; the second spreads them.
+    // The first round uploads every device's revisions; the second pulls them.
     await simulation.syncEachDevice();
     await simulation.syncEachDevice();
 

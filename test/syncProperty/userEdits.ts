@@ -7,7 +7,7 @@ import type { VaultChanges } from '../../src/core/vault/resolveChanges';
 import type { Vault } from '../../src/core/vault/Vault';
 import { selectItem, type Command } from './commands';
 
-/** A photo's bytes are its id, so that a mix-up of photos is detectable. */
+/** A photo's bytes are its id, so that bytes stored under another id are detected. */
 function buildPhotoChanges(placeId: string, now: number): VaultChanges {
   const id = createId();
   const bytes = new TextEncoder().encode(id);

@@ -44,7 +44,8 @@ export default function SyncScreen({
         </Text>
         {syncOn && (
           <Section title={t('sync.key.section')}>
-            <SyncKeyCard />
+            {/* Remounting masks a key that the sheet may replace. */}
+            <SyncKeyCard key={String(isKeySheetOpen)} />
             <Text variant='caption' color='muted' className='px-1'>
               {t(`sync.key.help.${platform}`)}
             </Text>

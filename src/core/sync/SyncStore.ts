@@ -16,7 +16,7 @@ const REPAIR_BODY = new Uint8Array(1);
 /** The content of a namespace, by remote id. */
 export interface SyncListing {
   revisions: Map<string, RevisionKey>;
-  /** The revisions that a device could not read and wants uploaded again. */
+  /** The revisions for which a device has requested a new upload. */
   repairIds: Set<string>;
 }
 

@@ -5,7 +5,7 @@ import { decodeUtf8, encodeUtf8 } from '../encoding/utf8';
 
 const SECTION_COUNT = 3;
 const LENGTH_BYTE_COUNT = 4;
-/** Padding to a multiple of this keeps a code's length from the store. */
+/** Padding to a multiple of this hides a code's length from the store. */
 const BLOCK_BYTE_COUNT = 512;
 const EMPTY_SECTION = new Uint8Array(0);
 

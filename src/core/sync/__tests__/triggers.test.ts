@@ -115,7 +115,7 @@ it('retries an unreachable store after 5, 10 and 20 seconds', async () => {
   expect(requestCounts.list).toBe(3);
 });
 
-describe('a reconnect and a push message send no request', () => {
+describe('a reconnect with a push message', () => {
   async function countTriggeredListings(phone: TestPhone) {
     const requestCounts = countRequests(phone);
     phone.network.isOnline.setValue(true);
@@ -124,27 +124,27 @@ describe('a reconnect and a push message send no request', () => {
     return requestCounts.list;
   }
 
-  it('beyond one listing while unlocked in the foreground', async () => {
+  it('starts one run while unlocked in the foreground', async () => {
     const phone = await createOutdatedPhone();
 
     expect(await countTriggeredListings(phone)).toBe(1);
   });
 
-  it('while locked', async () => {
+  it('starts no run while locked', async () => {
     const phone = await createOutdatedPhone();
     getRuntime(phone).vaultLock.lockVault();
 
     expect(await countTriggeredListings(phone)).toBe(0);
   });
 
-  it('in the background', async () => {
+  it('starts no run in the background', async () => {
     const phone = await createOutdatedPhone();
     phone.appLifecycle.moveToBackground();
 
     expect(await countTriggeredListings(phone)).toBe(0);
   });
 
-  it('after a background launch', async () => {
+  it('starts no run after a background launch', async () => {
     const phone = await createOutdatedPhone();
     phone.appLifecycle.terminateProcess();
     phone.appLifecycle.startProcess();
@@ -152,7 +152,7 @@ describe('a reconnect and a push message send no request', () => {
     expect(await countTriggeredListings(phone)).toBe(0);
   });
 
-  it('after a refund', async () => {
+  it('starts no run after a refund', async () => {
     const phone = await createOutdatedPhone();
     phone.billing.isOwned.setValue(false);
     await jest.advanceTimersByTimeAsync(0);
