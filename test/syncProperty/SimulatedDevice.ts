@@ -1,8 +1,11 @@
+import type { SyncResult } from '../../src/core/sync/syncStatus';
 import type { VaultChanges } from '../../src/core/vault/resolveChanges';
 import type { VaultRecord } from '../../src/models/record';
 import { RemoteStoreError } from '../../src/services/RemoteStore';
 import { getRuntime, type TestPhone } from '../support/createTestPhone';
 import { interceptRequests } from '../support/interceptRequests';
+
+const MAX_RETRY_DELAY_MS = 4000;
 
 export interface UserWrite {
   record: VaultRecord;
@@ -62,5 +65,17 @@ export class SimulatedDevice {
     while (this.requests.length > 0) {
       await this.settleRequest(0, 'delivered');
     }
+  }
+
+  /** Also lets an earlier run that awaits a retry finish. */
+  async runSyncWithoutFaults() {
+    let result: SyncResult | undefined;
+    this.runtime.sync.runSync().then(runResult => (result = runResult));
+    await this.deliverAllRequests();
+    if (result === undefined) {
+      jest.advanceTimersByTime(MAX_RETRY_DELAY_MS);
+      await this.deliverAllRequests();
+    }
+    expect(result?.outcome).toBe('finished');
   }
 }
