@@ -20,7 +20,7 @@ const KEY_PREFIX = 'records/';
 const MAX_BODY_BYTE_COUNT = 3 * 1024 * 1024;
 
 /** `returnNull` affects only `get`; the failures affect every request. */
-export type StoreBehavior =
+type StoreBehavior =
   'normal' | 'returnNull' | 'timeout' | 'serverError' | 'refusal';
 
 interface StoredRecord {

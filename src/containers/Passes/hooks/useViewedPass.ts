@@ -28,7 +28,7 @@ export function useViewedPass(params: RootStackParamList['PassViewer']): {
 
   // The key is unique to this screen, so no opening reuses an earlier answer.
   const { data, isError, refetch } = useQuery({
-    queryKey: ['pass', useId()],
+    queryKey: ['pass', useId(), params],
     queryFn: async (): Promise<ViewedPass> => {
       const link =
         'link' in params
