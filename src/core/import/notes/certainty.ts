@@ -11,7 +11,7 @@ import {
 /** What marks a number as a code: a label word, or a separator or keypad key. */
 export type Evidence = 'label' | 'symbol' | 'none';
 
-const SEPARATOR = /^ ?[-:=|>→]|[-:=|>→] ?$/;
+const SEPARATOR = /^ ?[:=|>→-]|[:=|>→-] ?$/;
 const KEYPAD_CODE = /^[#*]{0,2}[\dAB]{4,6}[#*]{0,2}$/;
 const YEAR = /^(?:19|20)\d\d$/;
 /** One word, or digit groups of equal length. */
