@@ -51,7 +51,10 @@ describe('a namespace', () => {
     const { namespacePath, ownerHeaders } = await createRecord();
 
     expect(
-      await sendRequest('PROPFIND', namespacePath, ownerHeaders),
+      await sendRequest('PROPFIND', namespacePath, {
+        ...ownerHeaders,
+        Depth: '1',
+      }),
     ).toMatchObject({
       body: expect.stringContaining(`${namespacePath}id`),
       headers: { 'content-encoding': 'gzip' },
