@@ -1,4 +1,4 @@
-import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
+import type { Database as SqlJsDatabase, SqlJsStatic, Statement } from 'sql.js';
 
 import { Emitter } from '../../src/core/events/Emitter';
 import { ValueStore } from '../../src/core/events/ValueStore';
@@ -6,6 +6,21 @@ import type { Database, SqlValue } from '../../src/services/Database';
 import type { FakeDisk } from './FakeDisk';
 
 const WRITE_STATEMENT_PATTERN = /^\s*(CREATE|INSERT|REPLACE|UPDATE|DELETE)\b/;
+
+/** `getAsObject` would decode the column names again for every row. */
+function readRows(statement: Statement): Record<string, SqlValue>[] {
+  const columnNames = statement.getColumnNames();
+  const rows: Record<string, SqlValue>[] = [];
+  while (statement.step()) {
+    const values = statement.get();
+    const row: Record<string, SqlValue> = {};
+    for (let index = 0; index < values.length; index++) {
+      row[columnNames[index]] = values[index];
+    }
+    rows.push(row);
+  }
+  return rows;
+}
 
 /** Real SQLite through sql.js. */
 export class FakeDatabase implements Database {
@@ -33,11 +48,7 @@ export class FakeDatabase implements Database {
     }
     const statement = this.getConnection().prepare(sql, parameters);
     try {
-      const rows: Row[] = [];
-      while (statement.step()) {
-        rows.push(statement.getAsObject() as Row);
-      }
-      return rows;
+      return readRows(statement) as Row[];
     } finally {
       statement.free();
     }
