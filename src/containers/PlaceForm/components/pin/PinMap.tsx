@@ -23,7 +23,7 @@ export function PinMap({ editor, radiusM }: PinMapProps): ReactNode {
   const provisionalPin = search.status === 'idle' ? null : search.bestFix;
 
   return (
-    <View className='max-h-110 min-h-60 grow overflow-hidden rounded-card bg-fill'>
+    <View className='min-h-60 grow overflow-hidden rounded-card bg-fill'>
       <View className='absolute inset-0'>
         <MapView
           center={editor.mapCenter}
