@@ -93,6 +93,9 @@ export class FakeGeofencing implements Geofencing {
   }
 
   async getFreshFix(): Promise<LocationFix | null> {
+    if (!this.system.permissions.isGranted('backgroundLocation')) {
+      return null;
+    }
     const fix = await this.location.requestFix();
     if (fix !== null && this.isOperational()) {
       this.anchor.setValue(fix);

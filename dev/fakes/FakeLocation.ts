@@ -95,13 +95,8 @@ export class FakeLocation implements Location {
 
   /** Returns null without permission or with location switched off. */
   measureFix(): LocationFix | null {
-    const { appLifecycle, clock, permissions } = this.system;
-    const isPermitted = permissions.isGranted(
-      appLifecycle.getState() === 'background'
-        ? 'backgroundLocation'
-        : 'location',
-    );
-    if (!this.isSwitchedOn.getValue() || !isPermitted) {
+    const { clock, permissions } = this.system;
+    if (!this.isSwitchedOn.getValue() || !permissions.isGranted('location')) {
       return null;
     }
     return {

@@ -24,10 +24,11 @@ export interface Geofencing {
   startMonitoring(): Promise<void>;
   /** Removes every region and all location data that the library stored. */
   stopMonitoring(): Promise<void>;
+  /** It can list regions that the system is currently unable to monitor. */
   listRegions(): Promise<Region[]>;
   /** Replaces a region of the same id. Adding never reports an entry. */
   addRegions(regions: Region[]): Promise<void>;
   removeRegions(regionIds: string[]): Promise<void>;
-  /** Works in the background. Resolves null when no fix is available. */
+  /** Resolves null without background location permission or without a fix. */
   getFreshFix(): Promise<LocationFix | null>;
 }

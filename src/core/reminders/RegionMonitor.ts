@@ -5,7 +5,7 @@ import type { BackgroundIndex } from '../vault/BackgroundIndex';
 import { TEST_REMINDER_ID } from './buildReminder';
 import { isEligible } from './eligibility';
 import { inferCrossings } from './inferCrossings';
-import { buildRegion } from './regions';
+import { areRegionsEqual, buildRegion } from './regions';
 import type { ReminderHistory } from './ReminderHistory';
 import type { ReminderNotifier } from './ReminderNotifier';
 import { selectNearestRegions, selectRegisteredRegions } from './selectRegions';
@@ -13,6 +13,9 @@ import { updateRegions } from './updateRegions';
 
 /** Applies the background index and fixes. Its calls must not overlap. */
 export class RegionMonitor {
+  /** The regions of all eligible places, now and at the last fix. */
+  private candidates: Region[] = [];
+  private rankedCandidates: Region[] | null = null;
   private regions: Region[] = [];
   /** The regions registered since the last `reportInferredCrossings`. */
   private readonly addedIds: string[] = [];
@@ -35,17 +38,20 @@ export class RegionMonitor {
     position: Coordinates | null,
   ): Promise<'monitoring' | 'stopped'> {
     const entries = await this.backgroundIndex.listEntries();
-    this.history.deleteOrphanedEntries();
+    // A launch or a change is always applied without a position first.
+    if (position === null) {
+      this.history.deleteOrphanedEntries();
+    }
     if (entries.length === 0) {
       await this.stopMonitoring();
       return 'stopped';
     }
 
     const now = this.services.clock.getTime();
-    const candidates = entries
+    this.candidates = entries
       .filter(entry => isEligible(entry, now))
       .map(buildRegion);
-    await this.registerRegions(candidates, position);
+    await this.registerRegions(position);
 
     const retainedIds = [TEST_REMINDER_ID, ...this.regions.map(({ id }) => id)];
     await this.notifier.removeReminders(id => !retainedIds.includes(id));
@@ -71,25 +77,38 @@ export class RegionMonitor {
     );
   }
 
+  /** False when no region has changed since the last fix. */
+  isFixRequired(): boolean {
+    const { addedIds, candidates, rankedCandidates } = this;
+    return (
+      addedIds.length > 0 ||
+      candidates.length !== rankedCandidates?.length ||
+      candidates.some(
+        (region, index) => !areRegionsEqual(region, rankedCandidates[index]),
+      )
+    );
+  }
+
   async stopMonitoring(): Promise<void> {
+    this.rankedCandidates = null;
     await Promise.all([
       this.notifier.removeReminders(() => true),
       this.services.geofencing.stopMonitoring(),
     ]);
   }
 
-  private async registerRegions(
-    candidates: Region[],
-    position: Coordinates | null,
-  ): Promise<void> {
+  private async registerRegions(position: Coordinates | null): Promise<void> {
     const { geofencing } = this.services;
     await geofencing.startMonitoring();
     const registered = await geofencing.listRegions();
     this.regions =
       position === null
-        ? selectRegisteredRegions(candidates, registered)
-        : selectNearestRegions(candidates, position);
+        ? selectRegisteredRegions(this.candidates, registered)
+        : selectNearestRegions(this.candidates, position);
     const added = await updateRegions(geofencing, registered, this.regions);
     this.addedIds.push(...added.map(({ id }) => id));
+    if (position !== null) {
+      this.rankedCandidates = this.candidates;
+    }
   }
 }

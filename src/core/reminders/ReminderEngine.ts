@@ -82,10 +82,17 @@ export class ReminderEngine {
       // Reading the index here would recreate the deleted database.
       this.queueTask(() => this.monitor.stopMonitoring());
     } else if (event.type === 'committed' && event.placeIds.length > 0) {
-      this.queueTask(() =>
-        this.notifier.removeReminders(id => event.placeIds.includes(id)),
-      );
-      this.refreshRegions();
+      this.applyCommit(event.placeIds);
+    }
+  }
+
+  private async applyCommit(placeIds: string[]): Promise<void> {
+    this.queueTask(() =>
+      this.notifier.removeReminders(id => placeIds.includes(id)),
+    );
+    const status = await this.applyIndex(null);
+    if (status !== 'stopped' && this.monitor.isFixRequired()) {
+      await this.applyFreshFix();
     }
   }
 

@@ -2,11 +2,11 @@ import type { GeofencingEvent } from '../../services/Geofencing';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { BackgroundIndex } from '../vault/BackgroundIndex';
+import { isBoundaryId } from './boundaries';
 import { buildReminder, REMINDER_TIMEOUT_MS } from './buildReminder';
 import { isEligible } from './eligibility';
 import { isRepeatedEntry } from './isRepeatedEntry';
 import type { ReminderHistory } from './ReminderHistory';
-import { BOUNDARY_REGION_ID } from './selectRegions';
 
 export type Crossing = Extract<GeofencingEvent, { regionId: string }>;
 
@@ -24,7 +24,7 @@ export class ReminderNotifier {
   ) {}
 
   async handleCrossing({ type, regionId }: Crossing): Promise<void> {
-    if (regionId === BOUNDARY_REGION_ID) {
+    if (isBoundaryId(regionId)) {
       return;
     }
     return type === 'enter'

@@ -49,6 +49,13 @@ export function findLocationProblem(
     : 'backgroundLocation';
 }
 
+export function canMonitorRegions(preconditions: Preconditions): boolean {
+  return (
+    findLocationProblem(preconditions) === null &&
+    preconditions.isLocationPrecise
+  );
+}
+
 /** Lists what prevents reminders, in the order in which to fix it. */
 export function listProblems(
   preconditions: Preconditions,
@@ -62,8 +69,7 @@ export function listProblems(
   ) {
     problems.push('preciseLocation');
   }
-  // Either problem above is the cause of a failed registration.
-  if (hasRegistrationFailed && problems.length === 0) {
+  if (hasRegistrationFailed && canMonitorRegions(preconditions)) {
     problems.push('registration');
   }
   if (preconditions.notifications !== 'granted') {

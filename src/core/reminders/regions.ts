@@ -17,6 +17,15 @@ export function buildRegion(entry: IndexEntry): Region {
   return { id: placeId, lat, lng, radiusM };
 }
 
+export function areRegionsEqual(first: Region, second?: Region): boolean {
+  return (
+    first.id === second?.id &&
+    first.lat === second.lat &&
+    first.lng === second.lng &&
+    first.radiusM === second.radiusM
+  );
+}
+
 /** The distance from `point` to the region's edge; negative inside it. */
 export function computeEdgeDistanceM(
   region: Region,

@@ -1,10 +1,8 @@
 import { MAX_REGION_COUNT } from '../../constants/limits';
 import type { Coordinates } from '../../models/coordinates';
 import type { Region } from '../../services/Geofencing';
-import { computeEdgeDistanceM, RELIABLE_RADIUS_M } from './regions';
-
-/** The region around the phone whose exit only triggers a new selection. */
-export const BOUNDARY_REGION_ID = 'boundary';
+import { BOUNDARY_COUNT, buildBoundaries, isBoundaryId } from './boundaries';
+import { computeEdgeDistanceM } from './regions';
 
 /** A car reaches a place this near before the next significant change. */
 const MAX_BOUNDARY_RADIUS_M = 2000;
@@ -28,27 +26,26 @@ export function rankRegions(
 }
 
 /**
- * Selects the nearest candidates. When that omits a near one, the last slot
- * holds a boundary that the phone must exit to reach any omitted place.
+ * Selects the nearest candidates. When that omits a near one, the last slots
+ * hold boundaries that the phone must exit to reach any omitted place.
  */
 export function selectNearestRegions(
   candidates: Region[],
-  { lat, lng }: Coordinates,
+  position: Coordinates,
 ): Region[] {
   if (candidates.length <= MAX_REGION_COUNT) {
     return candidates;
   }
-  const ranked = rankRegions(candidates, { lat, lng });
+  const ranked = rankRegions(candidates, position);
   const nearest = ranked.slice(0, MAX_REGION_COUNT).map(({ region }) => region);
   if (ranked[MAX_REGION_COUNT].distanceM >= MAX_BOUNDARY_RADIUS_M) {
     return nearest;
   }
 
-  const { distanceM } = ranked[MAX_REGION_COUNT - 1];
-  const radiusM = Math.max(RELIABLE_RADIUS_M, Math.floor(distanceM));
+  const placeCount = MAX_REGION_COUNT - BOUNDARY_COUNT;
   return [
-    ...nearest.slice(0, -1),
-    { id: BOUNDARY_REGION_ID, lat, lng, radiusM },
+    ...nearest.slice(0, placeCount),
+    ...buildBoundaries(position, ranked[placeCount].distanceM),
   ];
 }
 
@@ -62,7 +59,7 @@ export function selectRegisteredRegions(
   }
   const registeredIds = new Set(registered.map(({ id }) => id));
   return [
-    ...registered.filter(({ id }) => id === BOUNDARY_REGION_ID),
+    ...registered.filter(({ id }) => isBoundaryId(id)),
     ...candidates.filter(({ id }) => registeredIds.has(id)),
     ...candidates.filter(({ id }) => !registeredIds.has(id)),
   ].slice(0, MAX_REGION_COUNT);

@@ -1,13 +1,5 @@
 import type { Geofencing, Region } from '../../services/Geofencing';
-
-function hasEqualGeometry(first: Region, second: Region | undefined): boolean {
-  return (
-    second !== undefined &&
-    first.lat === second.lat &&
-    first.lng === second.lng &&
-    first.radiusM === second.radiusM
-  );
-}
+import { areRegionsEqual } from './regions';
 
 /** Applies only the difference from `registered`. Returns the added regions. */
 export async function updateRegions(
@@ -21,7 +13,7 @@ export async function updateRegions(
     id => !selectedIds.has(id),
   );
   const added = selected.filter(
-    region => !hasEqualGeometry(region, registeredById.get(region.id)),
+    region => !areRegionsEqual(region, registeredById.get(region.id)),
   );
 
   // Removal comes first, because the system refuses a region over its limit.

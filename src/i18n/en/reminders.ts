@@ -76,7 +76,7 @@ export const reminders = {
     problemCount_one: 'One thing to fix',
     problemCount_other: '{{count}} things to fix',
     iosLockScreenNote:
-      'iPhone hides the code on the lock screen until it recognizes you, unless Show Previews is “Always”. A reminder stays there until Doorpin next runs.',
+      'iPhone hides the code on the lock screen until it recognizes you, unless Show Previews is “Always”. It clears an old reminder only when Doorpin next runs.',
     watchedCount_one: 'Watching {{watchedCount}} of {{count}} place',
     watchedCount_other: 'Watching {{watchedCount}} of {{count}} places',
     distantHint:

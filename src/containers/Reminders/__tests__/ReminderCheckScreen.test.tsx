@@ -108,8 +108,10 @@ describe('places', () => {
     expect(getRow(expectedLabel)).toBeOnTheScreen();
   });
 
-  it('marks a place whose region the system has dropped', async () => {
+  it('marks a listed region as not watched while location is off', async () => {
     const phone = await renderReminderCheck();
+    const regions = phone.geofencing.regions.getValue();
+    jest.spyOn(phone.geofencing, 'listRegions').mockResolvedValue(regions);
 
     await changePhoneState(() => phone.location.isSwitchedOn.setValue(false));
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { listPlaceStatuses } from '../../../core/reminders/listPlaceStatuses';
+import { canMonitorRegions } from '../../../core/reminders/preconditions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { usePlaces } from '../../../reducers/PlacesProvider';
@@ -48,9 +49,10 @@ export function ReminderCheckList({
 }: ReminderCheckListProps): ReactNode {
   const places = usePlaces();
   const now = useCurrentTime();
+  const canMonitor = canMonitorRegions(diagnosis.preconditions);
   const rows = useMemo(
-    () => listPlaceStatuses(places, regionIds, now),
-    [now, places, regionIds],
+    () => listPlaceStatuses(places, canMonitor ? regionIds : [], now),
+    [canMonitor, now, places, regionIds],
   );
 
   return (

@@ -104,6 +104,28 @@ describe('25 places, 1 km apart', () => {
     expect(listRegionIds(phone)).toContain('place-25');
   });
 
+  it('registers a distant place whose pin is moved near', async () => {
+    const phone = await createMonitoringPhone(PLACES);
+
+    updatePlace(getRuntime(phone).vault, 'place-25', buildPin(500));
+    await runBackgroundTasks();
+
+    expect(listRegionIds(phone)).toContain('place-25');
+  });
+
+  it.each([
+    [{ notes: 'Third floor' }, 0],
+    [{ radiusM: 300 }, 1],
+  ])('after the edit %j requests %d fixes', async (changes, fixCount) => {
+    const phone = await createMonitoringPhone(PLACES);
+    const getFreshFix = jest.spyOn(phone.geofencing, 'getFreshFix');
+
+    updatePlace(getRuntime(phone).vault, 'place-25', changes);
+    await runBackgroundTasks();
+
+    expect(getFreshFix).toHaveBeenCalledTimes(fixCount);
+  });
+
   it('alerts when movement starts the process inside an unregistered place', async () => {
     const phone = await createMonitoringPhone(PLACES);
     phone.appLifecycle.terminateProcess();
@@ -148,16 +170,17 @@ describe('25 places, 1 km apart', () => {
 describe('25 places, 50 m apart', () => {
   const PLACES = buildPlaceSeries(25, 50);
 
-  it('registers a boundary that ends at the nearest omitted place', async () => {
+  it('registers boundaries that end at the nearest omitted place', async () => {
     const phone = await createMonitoringPhone(PLACES);
 
-    expect(phone.geofencing.regions.getValue().slice(18)).toMatchObject([
-      { id: 'place-19' },
-      { id: 'boundary', ...buildPin(0), radiusM: expect.closeTo(900, -1) },
+    expect(phone.geofencing.regions.getValue().slice(17)).toMatchObject([
+      { id: 'place-18' },
+      { id: 'boundary:0', ...buildPin(0), radiusM: expect.closeTo(638, -1) },
+      { id: 'boundary:1', ...buildPin(0), radiusM: expect.closeTo(850, -1) },
     ]);
   });
 
-  it('reaches an omitted place through the boundary alone', async () => {
+  it('reaches an omitted place through the boundaries alone', async () => {
     const phone = await createMonitoringPhone([
       ...PLACES,
       buildHome(buildPin(-1500)),
@@ -174,7 +197,7 @@ describe('25 places, 50 m apart', () => {
   it('ranks a wide region by its edge', async () => {
     const phone = await createMonitoringPhone([
       ...PLACES,
-      buildHome({ ...buildPin(-1300), radiusM: 500 }),
+      buildHome({ ...buildPin(-1200), radiusM: 500 }),
     ]);
 
     expect(listRegionIds(phone)).toContain('home');
