@@ -4,7 +4,7 @@ import {
   type FileContent,
   type Files,
 } from '../../services/Files';
-import { decodeUtf8, encodeUtf8 } from '../encoding/utf8';
+import { decodeUtf8 } from '../encoding/utf8';
 import { parseCsv } from './parseCsv';
 import { parseNotes } from './parseNotes';
 import { buildErrorResult, MAX_IMPORT_BYTE_COUNT } from './parseResult';
@@ -15,18 +15,9 @@ export function parseText(text: string): ParseResult {
   return parseCsv(firstLine).error ? parseNotes(text) : parseCsv(text);
 }
 
-/** The phone's decoder garbles invalid bytes without a replacement mark. */
-function isLossless(bytes: Uint8Array, text: string): boolean {
-  const encodedBytes = encodeUtf8(text);
-  const bomByteCount = bytes.length - encodedBytes.length;
-  return encodedBytes.every(
-    (byte, index) => byte === bytes[bomByteCount + index],
-  );
-}
-
 function parseFile({ name, bytes }: FileContent): ParseResult {
   const text = decodeUtf8(bytes);
-  if (text.includes('\0') || !isLossless(bytes, text)) {
+  if (text.includes('\0') || text.includes('\uFFFD')) {
     return buildErrorResult({ reason: 'notUtf8' });
   }
   return /\.(?:txt|md)$/i.test(name) ? parseText(text) : parseCsv(text);

@@ -7,6 +7,7 @@ import {
   parseRow,
   removeInvalidFields,
 } from './csv/parseRow';
+import { composeAccents } from './normalizeCharacters';
 import {
   buildErrorResult,
   isTextTooLarge,
@@ -68,7 +69,7 @@ export function parseCsv(text: string): ParseResult {
   if (isTextTooLarge(text)) {
     return buildErrorResult({ reason: 'tooLarge' });
   }
-  const content = text.normalize('NFC').replace(/\r\n?/g, '\n');
+  const content = composeAccents(text).replace(/\r\n?/g, '\n');
   const header = findHeader(content);
   for (const column of ['name', 'code'] as const) {
     if (header.columnIndexes[column] < 0) {

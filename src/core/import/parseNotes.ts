@@ -109,7 +109,9 @@ export function parseNotes(text: string): ParseResult {
   const lines = parseLines(sourceLines);
   const headings = findHeadings(lines);
   const headingLines = new Set(
-    Array.from(headings.values(), heading => heading.isCertain && heading.line),
+    Array.from(headings.values())
+      .filter(heading => heading.isCertain)
+      .map(heading => heading.line),
   );
 
   return mergeResults(

@@ -42,12 +42,12 @@ const NUMBER = new RegExp(
 );
 const MIN_NUMBER_LENGTH = 3;
 
-/** Removes links, phone numbers, dates and times. */
+/** Replaces links, phone numbers, dates and times with a comma. */
 export function removeContactDetails(text: string): string {
   return CONTACT_DETAIL_PATTERNS.reduce(
     (result, pattern) => result.replace(pattern, ','),
     text,
-  );
+  ).replace(/(?: ?,){1,8}/g, ',');
 }
 
 /** Replaces house, unit and postal numbers with as many spaces. */

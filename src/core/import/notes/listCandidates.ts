@@ -47,8 +47,9 @@ export function listFallbackCandidates(text: string): ImportEntry[] | null {
   if (match !== null && !/\d:\d\d\D*$/.test(text)) {
     return [{ ...parseCaption(text.slice(0, match.index)), value: match[0] }];
   }
-  return containsWord(text, CODE_WORD, COMPOUND_CODE_WORD) ||
-    (hasLabel && /\d|: /.test(text))
-    ? []
-    : null;
+  const canHoldCode =
+    /: \D/.test(text) ||
+    containsWord(text, CODE_WORD, COMPOUND_CODE_WORD) ||
+    (hasLabel && /\d/.test(text));
+  return canHoldCode ? [] : null;
 }

@@ -23,6 +23,7 @@ export interface ParsedLine {
 }
 
 const HOUSE_NUMBER = /^[A-Z]?\d{2,3}[A-Za-z]?$|^\d{1,3}[-/]\d{1,3}$/;
+const UNCERTAINTY_SYMBOL = /[?~$€£¥%]/;
 const PARENTHETICAL = /\([^()]*\)/g;
 
 /** True for `214` in `Storage 214: 5580` and `112` in `Storgatan 112`. */
@@ -121,7 +122,7 @@ export function parseLine(text: string): ParsedLine {
     entries,
     isCertain:
       isCertain &&
-      !/[?~$€£¥%]/.test(content) &&
+      !UNCERTAINTY_SYMBOL.test(content) &&
       !containsWord(content, UNCERTAINTY_WORD, TITLE_WORD),
   };
 }

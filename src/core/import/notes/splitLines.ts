@@ -14,6 +14,8 @@ const NAME_FIELD = /^(?:name|place|location): (?=\D)/i;
 const LIST_MARKER =
   /^(?:[-•◦▪‣·・>☐☑☒✓✔✅] ?|[*+] |\*(?=[a-z]{2})|\[[ x]?\] ?|\d{1,2}[.)](?!\d) ?|[a-z]\) ){1,3}/i;
 const CONTENT = /[\p{L}\d]/u;
+/** Bounds the nesting, so that finding the headings takes linear time. */
+const MAX_INDENTATION = 32;
 
 function buildSourceLine(
   rawLine: string,
@@ -29,7 +31,7 @@ function buildSourceLine(
   const text = content.replace(LIST_MARKER, '');
   return {
     text,
-    depth: indentation + (text === content ? 0 : 1),
+    depth: Math.min(indentation, MAX_INDENTATION) + (text === content ? 0 : 1),
     isParagraphStart,
   };
 }
