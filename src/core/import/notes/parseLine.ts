@@ -23,14 +23,21 @@ export interface ParsedLine {
 }
 
 const HOUSE_NUMBER = /^[A-Z]?\d{2,3}[A-Za-z]?$|^\d{1,3}[-/]\d{1,3}$/;
+const STREET_NAME = /^(?: [A-Z][^ :,]*){2,4}(?= -|:| \|)/;
 const UNCERTAINTY_SYMBOL = /[?~$€£¥%]/;
 const PARENTHETICAL = /\([^()]*\)/g;
 
-/** True for `214` in `Storage 214: 5580` and `112` in `Storgatan 112`. */
+/** True for `Storage 214: 5580`, `Storgatan 112` and `1234 Elm Park - 5580`. */
 function isPartOfName(first: NumberMatch, second?: NumberMatch): boolean {
+  const textBetween = second?.prefix ?? '';
+  const streetName = STREET_NAME.exec(textBetween)?.[0];
   return (
-    /^ ?:/.test(second?.prefix ?? '') ||
-    (HOUSE_NUMBER.test(first.value) && findEvidence(first.prefix) === 'none')
+    /^ ?:/.test(textBetween) ||
+    (HOUSE_NUMBER.test(first.value) && findEvidence(first.prefix) === 'none') ||
+    (first.index === 0 &&
+      /^\d+$/.test(first.value) &&
+      streetName !== undefined &&
+      findEvidence(streetName) === 'none')
   );
 }
 
