@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ImportPreview } from '../../core/import/importPreview';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { ScreenProps } from '../../models/routes';
 import { PreviewStep } from './components/PreviewStep';
 import { SourceStep } from './components/SourceStep';
@@ -18,6 +20,8 @@ export default function ImportScreen({
   const [isPreviewEdited, setIsPreviewEdited] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const canReturnToSource = preview !== null && !isPreviewEdited;
+
+  useBackButton(useIsFocused() && canReturnToSource, () => setPreview(null));
 
   // An effect, so that `DiscardSheet` has stopped blocking the navigation.
   useEffect(() => {

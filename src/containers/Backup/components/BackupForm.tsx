@@ -63,6 +63,7 @@ export function BackupForm({
           error={fieldErrors.passphrase}
           readOnly={isPending}
           enterKeyHint='next'
+          submitBehavior='submit'
           onChangeText={form.handleChange('passphrase')}
           onSubmitEditing={() => confirmationRef.current?.focus()}
         />

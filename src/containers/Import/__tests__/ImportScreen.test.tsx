@@ -158,6 +158,15 @@ describe('ImportScreen', () => {
     expect(screen.getByText(/^It has no “code” column/)).toBeOnTheScreen();
   });
 
+  it('returns from the preview to the notes on Android back', async () => {
+    const phone = await renderImport();
+    await submitNotes('Mum: 4821');
+
+    await changePhoneState(() => phone.backButton.pressButton());
+
+    expect(screen.getByDisplayValue('Mum: 4821')).toBeOnTheScreen();
+  });
+
   it('asks before it discards typed notes', async () => {
     await renderImport();
     await typeText('Your notes', 'Mum: 4821');

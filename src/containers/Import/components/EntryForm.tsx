@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -24,6 +25,8 @@ export function EntryForm({
   onSubmit,
 }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
+  const labelRef = useRef<TextInput>(null);
+  const valueRef = useRef<TextInput>(null);
   const form = useFormik({
     initialValues: entry,
     validationSchema: importEntrySchema,
@@ -44,20 +47,30 @@ export function EntryForm({
         value={form.values.placeName}
         error={errors.placeName}
         autoCapitalize='words'
+        returnKeyType='next'
+        submitBehavior='submit'
         onChangeText={form.handleChange('placeName')}
+        onSubmitEditing={() => labelRef.current?.focus()}
       />
       <CodeField
+        ref={valueRef}
         label={t('importing.editor.value')}
         value={form.values.value}
         error={errors.value}
+        returnKeyType='done'
         onChangeText={form.handleChange('value')}
+        onSubmitEditing={form.submitForm}
         leading={
           <TextField
+            ref={labelRef}
             label={t('importing.editor.label')}
             value={form.values.label}
             error={errors.label}
             className='grow basis-32'
+            returnKeyType='next'
+            submitBehavior='submit'
             onChangeText={form.handleChange('label')}
+            onSubmitEditing={() => valueRef.current?.focus()}
           />
         }
       />
