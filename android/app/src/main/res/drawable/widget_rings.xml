@@ -3,7 +3,6 @@
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="200dp"
     android:height="200dp"
-    android:autoMirrored="true"
     android:viewportWidth="200"
     android:viewportHeight="200">
     <path
