@@ -3,7 +3,7 @@
     <string name="app_name" translatable="false">Doorpin</string>
     <string name="codes_empty">No active codes</string>
     <string name="countdown_description">Seconds until the code hides: %d</string>
-    <string name="empty_message">In Doorpin on your phone, add a place and turn on the watch in Settings.</string>
+    <string name="empty_message">Unlock Doorpin on your phone, add a place and turn on the watch in Settings.</string>
     <string name="empty_title">No places yet</string>
     <string name="locked_message">Put your watch on and unlock it to see your codes.</string>
     <string name="locked_title">Watch locked</string>
