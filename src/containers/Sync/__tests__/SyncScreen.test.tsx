@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlace } from '../../../../test/support/buildPlace';
 import {
@@ -16,6 +16,7 @@ import {
 } from '../../../../test/support/syncPhones';
 import {
   advanceTime,
+  changePhoneState,
   pressButton,
   pressControl,
   suspendApp,
@@ -102,6 +103,16 @@ describe('entering a sync key', () => {
       'Maple Court': ['4821'],
       Gym: ['1111'],
     });
+    expect(requestCounts.put).toBe(2);
+  });
+
+  it('submits with the return key', async () => {
+    const { requestCounts } = await renderKeyForm();
+    await typeText('Sync key', KEY);
+
+    const field = screen.getByLabelText('Sync key');
+    await changePhoneState(() => fireEvent(field, 'submitEditing'));
+
     expect(requestCounts.put).toBe(2);
   });
 

@@ -78,6 +78,7 @@ export function SyncKeyForm({ draftRef, onDone }: SyncKeyFormProps): ReactNode {
         returnKeyType='done'
         submitBehavior='blurAndSubmit'
         onChangeText={changeText}
+        onSubmitEditing={() => submission.mutate()}
       />
       {hasSecret && (
         <Banner
