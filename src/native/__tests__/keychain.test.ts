@@ -9,6 +9,7 @@ jest.mock('react-native-keychain', () => ({
   getGenericPassword: jest.fn(),
   getSupportedBiometryType: jest.fn(),
   isPasscodeAuthAvailable: jest.fn(),
+  resetGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
 
@@ -27,6 +28,7 @@ const BACKGROUND_ITEM = {
 
 beforeEach(() => {
   library.isPasscodeAuthAvailable.mockResolvedValue(true);
+  library.resetGenericPassword.mockReset();
   library.setGenericPassword
     .mockReset()
     .mockResolvedValue({ storage: 'keychain' });
@@ -65,6 +67,19 @@ it('refuses a gated write without a screen lock', async () => {
     'reason=unavailable',
   );
   expect(library.setGenericPassword).not.toHaveBeenCalled();
+});
+
+it('replaces a gated item whose keystore key is invalidated', async () => {
+  library.setGenericPassword.mockRejectedValue({ code: 'E_AUTH_INVALIDATED' });
+  library.resetGenericPassword.mockImplementation(async () => {
+    library.setGenericPassword.mockResolvedValue({ storage: 'KeystoreAESGCM' });
+  });
+
+  await keychain.writeSecret(GATED_ITEM, SECRET);
+
+  expect(library.resetGenericPassword).toHaveBeenCalledWith({
+    service: 'masterKey.1',
+  });
 });
 
 it('rejects a gated write that Android stored without a gate', async () => {

@@ -49,13 +49,21 @@ async function readItem(item: KeychainItem): Promise<Uint8Array | null> {
   return credentials ? base64.decode(credentials.password) : null;
 }
 
+async function prepareGatedWrite(service: string): Promise<void> {
+  if (!(await isPasscodeAuthAvailable())) {
+    throw new KeychainError('unavailable');
+  }
+  // Android reuses the item's keystore key, even after the removal of the
+  // screen lock has invalidated that key.
+  await resetGenericPassword({ service });
+}
+
 async function writeItem(
   item: KeychainItem,
   secret: Uint8Array,
 ): Promise<void> {
-  const needsScreenLock = item.protection === 'userPresence';
-  if (needsScreenLock && !(await isPasscodeAuthAvailable())) {
-    throw new KeychainError('unavailable');
+  if (item.protection === 'userPresence') {
+    await prepareGatedWrite(item.name);
   }
   const options = buildOptions(item);
   const result = await setGenericPassword(
