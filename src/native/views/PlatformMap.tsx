@@ -25,7 +25,9 @@ export function PlatformMap(props: MapViewProps): ReactNode {
   const { tintColor, isDark, onPinChange } = props;
   const isEditable = onPinChange !== undefined;
   const mapRef = useRef<NativeMap>(null);
-  const [isMapReady, setIsMapReady] = useState(false);
+  // Android detaches the map of a covered screen. When the screen returns, it
+  // restores the earlier camera position and reports `onMapReady` again.
+  const [readyCount, setReadyCount] = useState(0);
 
   const spanFactor = isEditable ? EDITABLE_SPAN_FACTOR : STATIC_SPAN_FACTOR;
   const { latitude, longitude, latitudeDelta, longitudeDelta } = computeRegion(
@@ -39,10 +41,10 @@ export function PlatformMap(props: MapViewProps): ReactNode {
   );
 
   useEffect(() => {
-    if (isMapReady) {
+    if (readyCount > 0) {
       mapRef.current?.animateToRegion(region, CAMERA_ANIMATION_MS);
     }
-  }, [isMapReady, region]);
+  }, [readyCount, region]);
 
   function movePin(event: { nativeEvent: { coordinate: LatLng } }): void {
     const { coordinate } = event.nativeEvent;
@@ -60,7 +62,7 @@ export function PlatformMap(props: MapViewProps): ReactNode {
         pitchEnabled={false}
         rotateEnabled={false}
         toolbarEnabled={false}
-        onMapReady={() => setIsMapReady(true)}
+        onMapReady={() => setReadyCount(count => count + 1)}
         onPress={movePin}
         onPoiClick={movePin}>
         {userFix && (
