@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { join } from 'node:path';
 
 import { findChromium } from './findChromium';
 
@@ -17,8 +18,9 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
-    cwd: '..',
+    // A stale dependency cache would reload the page during the first flow.
+    command: `npm run dev -- --port ${port} --strictPort --force`,
+    cwd: join(__dirname, '..'),
     port,
     reuseExistingServer: !process.env.CI,
   },
