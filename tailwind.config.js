@@ -70,7 +70,7 @@ module.exports = {
       medium: ['Manrope-Medium'],
       bold: ['Manrope-Bold'],
       extrabold: ['Manrope-ExtraBold'],
-      mono: ['JetBrainsMono-Bold'],
+      'mono-bold': ['JetBrainsMono-Bold'],
     },
     fontSize: {
       brand: ['2.5rem', { lineHeight: '3rem', letterSpacing: '-1.2px' }],

@@ -65,7 +65,7 @@ function SheetOverlay({
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const sheetRef = useRef<BottomSheet>(null);
 
@@ -84,6 +84,7 @@ function SheetOverlay({
   return (
     <View
       aria-hidden={!isOpen}
+      collapsable={false}
       onAccessibilityEscape={onClose}
       className={clsx('absolute inset-0', !isOpen && 'pointer-events-none')}>
       <Pressable
@@ -105,7 +106,13 @@ function SheetOverlay({
         onClose={isOpen ? onClose : undefined}>
         <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
           <IsInsideSheetContext.Provider value>
-            <View className='gap-3 px-4' style={bottomPadding}>
+            <View
+              className='gap-3 px-4'
+              style={{
+                ...bottomPadding,
+                marginLeft: left,
+                marginRight: right,
+              }}>
               {content}
             </View>
           </IsInsideSheetContext.Provider>

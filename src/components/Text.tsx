@@ -15,8 +15,8 @@ const VARIANT_CLASSES = {
   caption: 'font-medium text-caption',
   badge: 'font-bold text-badge',
   overline: 'font-bold text-overline uppercase',
-  code: 'font-mono text-code',
-  codeLarge: 'font-mono text-code-large',
+  code: 'font-mono-bold text-code',
+  codeLarge: 'font-mono-bold text-code-large',
 };
 
 const COLOR_CLASSES = {
@@ -34,6 +34,16 @@ const COLOR_CLASSES = {
 
 export const MAX_FONT_SCALE = 2;
 
+/** Headings are already large, and would break within a word on a small phone. */
+const MAX_HEADING_FONT_SCALE = 1.4;
+const HEADING_VARIANTS: TextVariant[] = [
+  'brand',
+  'display',
+  'heading',
+  'cardTitle',
+  'title',
+];
+
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
@@ -50,7 +60,11 @@ export function Text({
 }: StyledTextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADING_VARIANTS.includes(variant)
+          ? MAX_HEADING_FONT_SCALE
+          : MAX_FONT_SCALE
+      }
       className={clsx(
         VARIANT_CLASSES[variant],
         COLOR_CLASSES[color],

@@ -70,7 +70,7 @@ export function TextField({
         className={clsx(
           'rounded-tile border-2 px-3 py-2.5 text-foreground',
           inputProps.multiline ? 'min-h-24' : 'min-h-13',
-          isMonospace ? 'font-mono text-code' : 'font-medium text-input',
+          isMonospace ? 'font-mono-bold text-code' : 'font-medium text-input',
           isFocused || fill === 'surface' ? 'bg-surface' : 'bg-field',
           error ? 'border-danger' : validBorderClassName,
         )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useBottomPadding } from '../hooks/useBottomPadding';
@@ -40,11 +41,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const { paddingBottom } = useBottomPadding();
+  // The library's own keyboard avoidance works on iOS only.
+  const keyboardHeight = useKeyboardState(state => state.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       position='bottom'
-      bottomOffset={paddingBottom + FOOTER_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(paddingBottom, keyboardHeight) + FOOTER_CLEARANCE}
     />
   );
 }

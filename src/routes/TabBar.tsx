@@ -8,6 +8,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../components/Icon';
+import { TabList } from '../components/TabList';
 import { Text } from '../components/Text';
 
 const MAX_LABEL_FONT_SCALE = 1.4;
@@ -25,10 +26,13 @@ export function TabBar({
 }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View
-      role='tablist'
+    <TabList
       className='flex-row border-t border-border bg-surface'
-      style={{ paddingBottom: insets.bottom }}>
+      style={{
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}>
       {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index].name === name;
         return (
@@ -54,6 +58,6 @@ export function TabBar({
           </Pressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }

@@ -13,7 +13,9 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showErrorToast } from '../../components/toast';
 import { startOver } from '../../core/startOver';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
 import { useLock } from '../../reducers/LockProvider';
 import { useTheme } from '../../reducers/ThemeProvider';
 import KeyLossRestoreScreen from '../Backup/KeyLossRestoreScreen';
@@ -23,6 +25,7 @@ export default function RecoveryScreen(): ReactNode {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const runtime = useRuntime();
+  const { backButton } = useServices();
   const { status, unlockApp } = useLock();
   const [choice, setChoice] = useState<'restore' | 'startOver' | null>(null);
   const reset = useMutation({
@@ -30,6 +33,8 @@ export default function RecoveryScreen(): ReactNode {
     onSuccess: unlockApp,
     onError: () => showErrorToast(t('lock.recovery.startOverFailed')),
   });
+
+  useBackButton(choice === null, () => backButton.exitApp());
 
   if (choice === 'restore') {
     return <KeyLossRestoreScreen onClose={() => setChoice(null)} />;

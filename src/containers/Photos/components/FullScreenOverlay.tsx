@@ -50,6 +50,8 @@ export function FullScreenOverlay({
       <View
         key={overlayId}
         aria-hidden={isCovered}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
         className='absolute inset-0'>
         <Screen fill='black'>
           <StatusBar barStyle='light-content' />

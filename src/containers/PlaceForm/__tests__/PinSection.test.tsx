@@ -38,7 +38,7 @@ async function savePlace(phone: TestPhone) {
 }
 
 async function runSliderAction(actionName: string) {
-  const slider = screen.getByRole('slider', { name: 'Remind me within' });
+  const slider = screen.getByRole('adjustable', { name: 'Remind me within' });
   await changePhoneState(() =>
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }),
   );

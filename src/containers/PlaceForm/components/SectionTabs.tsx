@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
+import { TabList } from '../../../components/TabList';
 import { Text } from '../../../components/Text';
 import type { PlaceFormSection } from '../../../models/routes';
 import { FORM_SECTIONS } from '../formSections';
@@ -18,9 +19,7 @@ export function SectionTabs({
 }: SectionTabsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View
-      role='tablist'
-      className='mx-4 mb-3 flex-row flex-wrap rounded-sheet bg-field'>
+    <TabList className='mx-4 mb-3 flex-row flex-wrap rounded-sheet bg-field'>
       {FORM_SECTIONS.map(section => {
         const isSelected = section === selectedSection;
         return (
@@ -44,6 +43,6 @@ export function SectionTabs({
           </Pressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }

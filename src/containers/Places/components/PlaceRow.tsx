@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { clsx } from 'clsx';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { BadgeProps } from '../../../components/Badge';
+import { CardSegment } from '../../../components/CardSegment';
 import { CATEGORY_ICONS } from '../../../components/categoryIcons';
 import { CodeMask } from '../../../components/CodeMask';
 import { buildRowLabel, RowContent } from '../../../components/RowContent';
@@ -53,12 +52,7 @@ export const PlaceRow = memo((props: PlaceRowProps): ReactNode => {
   };
 
   return (
-    <View
-      className={clsx(
-        'overflow-hidden border-fill bg-surface',
-        isFirst ? 'rounded-t-card' : 'border-t',
-        isLast && 'rounded-b-card',
-      )}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <SwipeToDelete
         itemId={place.id}
         label={buildRowLabel(content)}
@@ -74,6 +68,6 @@ export const PlaceRow = memo((props: PlaceRowProps): ReactNode => {
           trailing={codeCount > 0 && <CodeMask />}
         />
       </SwipeToDelete>
-    </View>
+    </CardSegment>
   );
 });

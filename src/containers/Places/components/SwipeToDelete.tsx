@@ -42,10 +42,6 @@ export function SwipeToDelete({
     swipeableRef.current?.reset();
   }, [itemId]);
 
-  function closeRow(): void {
-    swipeableRef.current?.close();
-  }
-
   function renderDeleteButton(): ReactNode {
     return (
       <Pressable
@@ -53,7 +49,7 @@ export function SwipeToDelete({
         aria-label={deleteLabel}
         aria-hidden={!isSwiped}
         onPress={() => {
-          closeRow();
+          swipeableRef.current?.close();
           onDelete();
         }}
         className={clsx(
@@ -80,7 +76,7 @@ export function SwipeToDelete({
         aria-label={label}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => onDelete()}
-        onPress={isSwiped ? closeRow : onPress}
+        onPress={isSwiped ? undefined : onPress}
         className='bg-surface active:bg-fill'>
         {children}
       </Pressable>

@@ -67,7 +67,7 @@ export function RadiusSlider({
   return (
     <View
       accessible
-      role='slider'
+      accessibilityRole='adjustable'
       aria-label={label}
       aria-valuemin={MIN_RADIUS_M}
       aria-valuemax={MAX_RADIUS_M}
