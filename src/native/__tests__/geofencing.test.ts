@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 
 import { BackgroundGeofencing } from '../geofencing/BackgroundGeofencing';
@@ -50,6 +51,7 @@ const getStatus = jest.fn();
 const handleEvent = jest.fn();
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   library = mockLibrary();
   getStatus.mockResolvedValue('granted');
   geofencing = new BackgroundGeofencing({ getStatus });
@@ -129,6 +131,29 @@ describe('while listening', () => {
 
     expect(await geofencing.getFreshFix()).toBeNull();
   });
+
+  it('resolves null for a position that is over 60 seconds old', async () => {
+    jest.advanceTimersByTime(60_001);
+
+    expect(await geofencing.getFreshFix()).toBeNull();
+  });
+
+  it.each([
+    ['android', [[[MOVEMENT_GEOFENCE]]]],
+    ['ios', []],
+  ] as const)(
+    'adds stored geofences again only on Android: platform=%s',
+    async (platform, expectedCalls) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      library.getGeofences.mockResolvedValue([
+        { ...MOVEMENT_GEOFENCE, vertices: [] },
+      ]);
+
+      await library.onProviderChange.mock.calls[0][0]();
+
+      expect(library.addGeofences.mock.calls).toEqual(expectedCalls);
+    },
+  );
 
   it('centers the movement geofence on a fix while monitoring', async () => {
     await geofencing.startMonitoring();

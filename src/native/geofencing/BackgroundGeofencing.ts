@@ -1,5 +1,6 @@
 import BackgroundGeolocation from 'react-native-background-geolocation';
 
+import { SECOND_MS } from '../../constants/durations';
 import type { LocationFix } from '../../models/coordinates';
 import type {
   Geofencing,
@@ -16,6 +17,8 @@ import {
   MOVEMENT_GEOFENCE_ID,
 } from './geofences';
 import { FRESH_FIX_REQUEST } from './libraryConfig';
+
+const MAX_FIX_AGE_MS = 60 * SECOND_MS;
 
 export class BackgroundGeofencing implements Geofencing {
   readonly eventSource = new GeofenceEventSource();
@@ -75,10 +78,11 @@ export class BackgroundGeofencing implements Geofencing {
     const position = await BackgroundGeolocation.getCurrentPosition(
       FRESH_FIX_REQUEST,
     ).catch(() => null);
-    if (position === null) {
+    const fix = position && convertToFix(position);
+    // On a timeout the library resolves its last known position, of any age.
+    if (fix === null || Date.now() - fix.timestamp > MAX_FIX_AGE_MS) {
       return null;
     }
-    const fix = convertToFix(position);
     this.lastFix = fix;
     // After a failure the geofence stays around the previous fix.
     await this.centerMovementGeofence().catch(() => undefined);

@@ -7,7 +7,11 @@ import BackgroundGeolocation, {
 import type { GeofencingEvent } from '../../services/Geofencing';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { convertToFix } from '../convertToFix';
-import { buildMovementGeofence, MOVEMENT_GEOFENCE_ID } from './geofences';
+import {
+  buildMovementGeofence,
+  MOVEMENT_GEOFENCE_ID,
+  rebuildGeofence,
+} from './geofences';
 import { LIBRARY_CONFIG } from './libraryConfig';
 
 /** An event has no caller to report to, and the next one repeats the work. */
@@ -25,6 +29,14 @@ async function runAsBackgroundTask(
     await runTask();
   } finally {
     await BackgroundGeolocation.stopBackgroundTask(taskId);
+  }
+}
+
+/** Adds the library's stored geofences again, which replaces each of them. */
+async function reregisterGeofences(): Promise<void> {
+  const geofences = await BackgroundGeolocation.getGeofences();
+  if (geofences.length > 0) {
+    await BackgroundGeolocation.addGeofences(geofences.map(rebuildGeofence));
   }
 }
 
@@ -95,6 +107,11 @@ export class GeofenceEventSource {
   }
 
   private async reportAvailabilityChange(): Promise<void> {
+    // Android drops its geofences when location is switched off and on reboot,
+    // while the library keeps listing them.
+    if (Platform.OS === 'android') {
+      await reregisterGeofences().catch(ignoreFailure);
+    }
     await this.handler?.({ type: 'availabilityChange' });
   }
 }

@@ -34,3 +34,11 @@ export function convertToRegion(geofence: Geofence): Region {
   const { identifier, latitude, longitude, radius } = geofence;
   return { id: identifier, lat: latitude, lng: longitude, radiusM: radius };
 }
+
+/** Omits the further fields, such as `vertices`, of a stored geofence. */
+export function rebuildGeofence(storedGeofence: Geofence): Geofence {
+  const region = convertToRegion(storedGeofence);
+  return region.id === MOVEMENT_GEOFENCE_ID
+    ? buildMovementGeofence(region)
+    : convertToGeofence(region);
+}
