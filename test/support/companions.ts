@@ -5,10 +5,7 @@ import {
   getRuntime,
   type TestPhone,
 } from './createTestPhone';
-
-export async function flushPublishers() {
-  await jest.advanceTimersByTimeAsync(1);
-}
+import { runPendingTasks } from './runPendingTasks';
 
 /** Reports a fix `northM` meters north of the initial position. */
 export async function reportFix(phone: TestPhone, northM: number) {
@@ -17,7 +14,7 @@ export async function reportFix(phone: TestPhone, northM: number) {
     accuracyM: 8,
     timestamp: phone.clock.getTime(),
   });
-  await flushPublishers();
+  await runPendingTasks();
 }
 
 /** Creates an unlocked phone at Maple Court, 2 km south of Gym. */
@@ -43,5 +40,5 @@ export async function createCompanionPhone(settings: Partial<Settings> = {}) {
 export async function relaunchInBackground(phone: TestPhone) {
   phone.appLifecycle.terminateProcess();
   phone.appLifecycle.startProcess();
-  await flushPublishers();
+  await runPendingTasks();
 }

@@ -9,6 +9,7 @@ import {
   getRuntime,
   type TestPhone,
 } from './createTestPhone';
+import { runPendingTasks } from './runPendingTasks';
 
 export const PASS_PLACE = buildPlace({
   id: 'maple',
@@ -60,9 +61,4 @@ export function listPasses(phone: TestPhone) {
     getRuntime(phone).vault,
     phone.clock.getTime(),
   );
-}
-
-/** Runs zero-delay timers while no screen is mounted. */
-export async function runPendingTasks() {
-  await jest.advanceTimersByTimeAsync(1);
 }

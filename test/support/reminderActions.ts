@@ -1,6 +1,7 @@
 import type { PlaceSeed } from '../../dev/sampleData/seedPlaces';
 import { buildPin, buildPlace } from './buildPlace';
 import { createUnlockedPhone, type TestPhone } from './createTestPhone';
+import { runPendingTasks } from './runPendingTasks';
 
 /** Builds the place `home`, 1,000 m north of the phone's initial position. */
 export function buildHome(fields: Partial<PlaceSeed> = {}) {
@@ -18,24 +19,19 @@ export function buildPlaceSeries(placeCount: number, spacingM: number) {
   );
 }
 
-/** Runs pending work on a phone with no screen mounted. */
-export async function runBackgroundTasks(durationMs = 0) {
-  await jest.advanceTimersByTimeAsync(durationMs);
-}
-
 /** Creates an unlocked phone whose regions are registered. */
 export async function createMonitoringPhone(places = [buildHome()]) {
   const phone = await createUnlockedPhone({
     places,
     hasReminderPermissions: true,
   });
-  await runBackgroundTasks();
+  await runPendingTasks();
   return phone;
 }
 
 export async function movePhone(phone: TestPhone, northM: number) {
   phone.location.position.setValue(buildPin(northM));
-  await runBackgroundTasks();
+  await runPendingTasks();
 }
 
 export function dropExitEvents(phone: TestPhone) {

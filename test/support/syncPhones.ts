@@ -8,6 +8,7 @@ import {
   type PhoneSetup,
   type TestPhone,
 } from './createTestPhone';
+import { createPass, editCode } from './guestPasses';
 
 /** Runs one sync on each phone in turn. Resolves the last result. */
 export async function syncPhones(...phones: TestPhone[]) {
@@ -60,7 +61,7 @@ export function deletePlaceByName(phone: TestPhone, name: string) {
 export function replaceCode(phone: TestPhone, oldValue: string, value: string) {
   const { vault } = getRuntime(phone);
   const code = vault.listRecords('code').find(item => item.value === oldValue)!;
-  vault.commitChanges({ saved: [{ ...code, value }] });
+  editCode(phone, code.id, { value });
 }
 
 /** Builds "Place 0" with the code 0, "Place 1" with the code 1, and so on. */
@@ -73,14 +74,9 @@ export function buildNumberedPlaces(placeCount: number): PlaceSeed[] {
 
 /** Shares a place. Returns a function that tells whether the pass is stored. */
 export async function createGuestPass(phone: TestPhone, name: string) {
-  const { passes, vault } = getRuntime(phone);
   const placeId = findPlaceId(phone, name);
-  const passId = await passes.createPass({
-    placeId,
-    codeIds: vault.listCodes(placeId).map(code => code.id),
-    label: 'Guest',
-    expiryTime: Date.parse('2027-01-09T09:41Z'),
-  });
-  const { recordName } = vault.getRecord('guestPass', passId)!;
+  const codes = getRuntime(phone).vault.listCodes(placeId);
+  const codeIds = codes.map(code => code.id);
+  const { recordName } = await createPass(phone, { placeId, codeIds });
   return () => phone.cloud.values.has(`records/${recordName}`);
 }

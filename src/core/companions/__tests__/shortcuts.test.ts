@@ -1,6 +1,5 @@
 import {
   createCompanionPhone,
-  flushPublishers,
   relaunchInBackground,
 } from '../../../../test/support/companions';
 import {
@@ -8,6 +7,7 @@ import {
   relaunchAndUnlock,
   type TestPhone,
 } from '../../../../test/support/createTestPhone';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { deletePlace } from '../../places/deletePlace';
 import { updatePlace } from '../../places/updatePlace';
 
@@ -39,7 +39,7 @@ describe('with shortcuts enabled', () => {
 
   it('lists the most recently saved place first', async () => {
     updatePlace(getRuntime(phone).vault, 'gym', { name: 'Pool' });
-    await flushPublishers();
+    await runPendingTasks();
 
     expect(listNames(phone)).toEqual(['Pool', 'Maple Court']);
   });
@@ -52,7 +52,7 @@ describe('with shortcuts enabled', () => {
 
   it('removes a deleted place', async () => {
     deletePlace(getRuntime(phone).vault, 'maple');
-    await flushPublishers();
+    await runPendingTasks();
 
     expect(listNames(phone)).toEqual(['Gym']);
   });
@@ -60,7 +60,7 @@ describe('with shortcuts enabled', () => {
   it('removes a place deleted just before a crash at the next unlock', async () => {
     deletePlace(getRuntime(phone).vault, 'maple');
     await relaunchAndUnlock(phone);
-    await flushPublishers();
+    await runPendingTasks();
 
     expect(listNames(phone)).toEqual(['Gym']);
   });
@@ -69,14 +69,14 @@ describe('with shortcuts enabled', () => {
     const { settings } = getRuntime(phone);
 
     await settings.updateSettings({ areShortcutsEnabled: false });
-    await flushPublishers();
+    await runPendingTasks();
 
     expect(listNames(phone)).toEqual([]);
   });
 
   it('removes every place when the vault is archived', async () => {
     await getRuntime(phone).vaultLock.archiveVault();
-    await flushPublishers();
+    await runPendingTasks();
 
     expect(listNames(phone)).toEqual([]);
   });

@@ -2,7 +2,6 @@ import { seedPlaces } from '../../../../dev/sampleData/seedPlaces';
 import { buildPin, buildPlace } from '../../../../test/support/buildPlace';
 import {
   createCompanionPhone,
-  flushPublishers,
   relaunchInBackground,
   reportFix,
 } from '../../../../test/support/companions';
@@ -10,6 +9,7 @@ import {
   getRuntime,
   type TestPhone,
 } from '../../../../test/support/createTestPhone';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { deletePlace } from '../../places/deletePlace';
 
 let phone: TestPhone;
@@ -20,7 +20,7 @@ function listNames() {
 
 async function addPlaces(...places: ReturnType<typeof buildPlace>[]) {
   seedPlaces(getRuntime(phone).vault, places, phone.clock.getTime());
-  await flushPublishers();
+  await runPendingTasks();
 }
 
 it('sends nothing until the watch is enabled', async () => {
@@ -112,20 +112,20 @@ describe('with the watch enabled', () => {
     phone.watch.payload.setValue(null);
 
     phone.watch.status.setValue('ready');
-    await flushPublishers();
+    await runPendingTasks();
 
     expect(listNames()).toEqual(['Maple Court', 'Gym']);
   });
 
   it('removes a deleted place', async () => {
     deletePlace(getRuntime(phone).vault, 'maple');
-    await flushPublishers();
+    await runPendingTasks();
 
     expect(listNames()).toEqual(['Gym']);
   });
 
   describe.each([
-    ['at once', flushPublishers],
+    ['at once', runPendingTasks],
     ['after a crash', relaunchInBackground],
   ])('clears the payload %s', (_title, continueProcess) => {
     it('when the watch is disabled', async () => {

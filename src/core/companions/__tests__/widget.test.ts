@@ -1,7 +1,6 @@
 import { buildPin } from '../../../../test/support/buildPlace';
 import {
   createCompanionPhone,
-  flushPublishers,
   relaunchInBackground,
   reportFix,
 } from '../../../../test/support/companions';
@@ -9,6 +8,7 @@ import {
   createUnlockedPhone,
   getRuntime,
 } from '../../../../test/support/createTestPhone';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { deletePlace } from '../../places/deletePlace';
 import { updatePlace } from '../../places/updatePlace';
 
@@ -24,7 +24,7 @@ it('publishes the nearest place with no code and no coordinate', async () => {
 it('publishes the empty state on a fresh install', async () => {
   const phone = await createUnlockedPhone();
 
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(phone.widget.payload.getValue()?.place).toBeNull();
 });
@@ -33,7 +33,7 @@ it('follows the chosen tint', async () => {
   const phone = await createCompanionPhone();
 
   await getRuntime(phone).settings.updateSettings({ tintId: 6 });
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(phone.widget.payload.getValue()?.tintColor).toBe('#7DBBFF');
 });
@@ -46,7 +46,7 @@ it('follows an arrival while the app is closed', async () => {
   phone.appLifecycle.terminateProcess();
 
   phone.location.position.setValue(buildPin(2000));
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(phone.widget.payload.getValue()?.place?.name).toBe('Gym');
 });
@@ -74,7 +74,7 @@ it('moves to the next place after a delete', async () => {
   const phone = await createCompanionPhone();
 
   deletePlace(getRuntime(phone).vault, 'maple');
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(phone.widget.payload.getValue()?.place?.name).toBe('Gym');
 });
@@ -92,7 +92,7 @@ it('is emptied when the vault is deleted', async () => {
   const phone = await createCompanionPhone();
 
   await getRuntime(phone).vaultLock.deleteVault();
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(phone.widget.payload.getValue()?.place).toBeNull();
 });
@@ -104,7 +104,7 @@ it('publishes a burst of renames once', async () => {
   updatePlace(getRuntime(phone).vault, 'maple', { name: 'Elm' });
   await Promise.resolve();
   updatePlace(getRuntime(phone).vault, 'maple', { name: 'Elm Court' });
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(publishPayload).toHaveBeenCalledTimes(1);
 });
@@ -114,7 +114,7 @@ it('publishes nothing after an edit that leaves the payload equal', async () => 
   const publishPayload = jest.spyOn(phone.widget, 'publishPayload');
 
   updatePlace(getRuntime(phone).vault, 'maple', { notes: 'Second floor' });
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(publishPayload).not.toHaveBeenCalled();
 });
@@ -127,7 +127,7 @@ it('retries a failed publish when the app goes to the background', async () => {
   await reportFix(phone, 1900);
 
   phone.appLifecycle.moveToBackground();
-  await flushPublishers();
+  await runPendingTasks();
 
   expect(phone.widget.payload.getValue()?.place?.name).toBe('Gym');
 });

@@ -10,12 +10,12 @@ import {
   editCode,
   listPasses,
   PASS_PLACE,
-  runPendingTasks,
 } from '../../../../test/support/guestPasses';
 import {
   delayRequests,
   interceptRequests,
 } from '../../../../test/support/interceptRequests';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import {
   findStoredRecord,
   listStoredRecords,

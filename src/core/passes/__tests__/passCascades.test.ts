@@ -8,9 +8,9 @@ import {
   createPass,
   editCode,
   listPasses,
-  runPendingTasks,
 } from '../../../../test/support/guestPasses';
 import { countRequests } from '../../../../test/support/interceptRequests';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { findStoredRecord } from '../../../../test/support/storedRecords';
 import { deletePlace } from '../../places/deletePlace';
 import { decryptPassPayload } from '../passPayload';

@@ -9,12 +9,12 @@ import {
   createPass,
   listPasses,
   PASS_PLACE,
-  runPendingTasks,
 } from '../../../../test/support/guestPasses';
 import {
   countRequests,
   failRequests,
 } from '../../../../test/support/interceptRequests';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { listStoredRecords } from '../../../../test/support/storedRecords';
 import { DAY_MS } from '../../../constants/durations';
 import { deleteAllData } from '../../deleteAllData';

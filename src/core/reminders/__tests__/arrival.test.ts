@@ -5,8 +5,8 @@ import {
   createMonitoringPhone,
   listNotificationBodies,
   movePhone,
-  runBackgroundTasks,
 } from '../../../../test/support/reminderActions';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { HOUR_MS } from '../../../constants/durations';
 import { deletePlace } from '../../places/deletePlace';
 
@@ -61,7 +61,7 @@ it('posts nothing when a launch registers the region around the phone', async ()
   await phone.geofencing.removeRegions(['home']);
 
   phone.appLifecycle.relaunchApp();
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(phone.geofencing.regions.getValue()).toHaveLength(1);
   expect(listNotificationBodies(phone)).toEqual([]);
@@ -73,7 +73,7 @@ it('posts nothing for a delayed entry of a deleted place', async () => {
   await movePhone(phone, 1000);
 
   deletePlace(getRuntime(phone).vault, 'home');
-  await runBackgroundTasks(60_000);
+  await jest.advanceTimersByTimeAsync(60_000);
 
   expect(phone.notifications.alertCount).toBe(0);
 });
@@ -147,7 +147,7 @@ describe('expiry at fire time', () => {
     const phone = await createMonitoringPhone([
       buildHome({ codes: [EXPIRING_CODE, { label: 'Gate', value: '2222' }] }),
     ]);
-    await runBackgroundTasks(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
 
     await movePhone(phone, 1000);
 
@@ -158,7 +158,7 @@ describe('expiry at fire time', () => {
     const phone = await createMonitoringPhone([
       buildHome({ codes: [EXPIRING_CODE] }),
     ]);
-    await runBackgroundTasks(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
 
     await movePhone(phone, 1000);
 

@@ -11,20 +11,20 @@ import {
   listNotificationBodies,
   listRegionIds,
   movePhone,
-  runBackgroundTasks,
 } from '../../../../test/support/reminderActions';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { updatePlace } from '../../places/updatePlace';
 
 async function setLocationSwitch(phone, isSwitchedOn) {
   phone.appLifecycle.terminateProcess();
   phone.location.isSwitchedOn.setValue(isSwitchedOn);
-  await runBackgroundTasks();
+  await runPendingTasks();
 }
 
 it('posts one notification after a reboot without the app being opened', async () => {
   const phone = await createMonitoringPhone();
   rebootPhone(phone);
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   await movePhone(phone, 1000);
 
@@ -36,7 +36,7 @@ it('posts nothing for a reboot inside a region', async () => {
   const phone = await createMonitoringPhone([buildHome(buildPin(0))]);
 
   rebootPhone(phone);
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(listNotificationBodies(phone)).toEqual([]);
 });
@@ -62,10 +62,10 @@ it('posts one notification after location is switched off and on', async () => {
 
 it('registers the regions when the permission is granted later', async () => {
   const phone = await createUnlockedPhone({ places: [buildHome()] });
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   phone.permissions.grantReminderPermissions();
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(listRegionIds(phone)).toEqual(['home']);
 });
@@ -76,7 +76,7 @@ it('registers a silently lost region on return to the foreground', async () => {
   await phone.geofencing.removeRegions(['home']);
 
   phone.appLifecycle.moveToForeground();
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(listRegionIds(phone)).toEqual(['home']);
 });
@@ -86,7 +86,7 @@ it('retries a failed registration at the next significant change', async () => {
   const addRegions = jest.spyOn(phone.geofencing, 'addRegions');
   addRegions.mockRejectedValue(new Error('Registration failed'));
   updatePlace(getRuntime(phone).vault, 'home', { reminderOn: true });
-  await runBackgroundTasks();
+  await runPendingTasks();
   addRegions.mockRestore();
   phone.appLifecycle.terminateProcess();
 
@@ -120,7 +120,7 @@ describe('an unreadable index', () => {
     const phone = await createMonitoringPhone();
     phone.keychain.isAfterFirstUnlock = false;
     rebootPhone(phone);
-    await runBackgroundTasks();
+    await runPendingTasks();
     phone.keychain.isAfterFirstUnlock = true;
 
     await movePhone(phone, 1000);

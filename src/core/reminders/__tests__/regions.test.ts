@@ -8,8 +8,8 @@ import {
   listNotificationBodies,
   listRegionIds,
   movePhone,
-  runBackgroundTasks,
 } from '../../../../test/support/reminderActions';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { deletePlace } from '../../places/deletePlace';
 import { updatePlace } from '../../places/updatePlace';
 
@@ -42,7 +42,7 @@ it('applies an edit without waiting for a fix', async () => {
   phone.location.getFixDelayMs = () => 30_000;
 
   updatePlace(getRuntime(phone).vault, 'home', { radiusM: 300 });
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(phone.geofencing.regions.getValue()).toMatchObject([{ radiusM: 300 }]);
 });
@@ -52,7 +52,7 @@ it('registers only the region that an edit changed', async () => {
   const addRegions = jest.spyOn(phone.geofencing, 'addRegions');
 
   updatePlace(getRuntime(phone).vault, 'place-2', { radiusM: 300 });
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(addRegions.mock.calls).toMatchObject([[[{ id: 'place-2' }]]]);
 });
@@ -61,7 +61,7 @@ it('removes the region of a deleted place', async () => {
   const phone = await createMonitoringPhone(buildPlaceSeries(2, 1000));
 
   deletePlace(getRuntime(phone).vault, 'place-1');
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(listRegionIds(phone)).toEqual(['place-2']);
 });
@@ -108,7 +108,7 @@ describe('25 places, 1 km apart', () => {
     const phone = await createMonitoringPhone(PLACES);
 
     updatePlace(getRuntime(phone).vault, 'place-25', buildPin(500));
-    await runBackgroundTasks();
+    await runPendingTasks();
 
     expect(listRegionIds(phone)).toContain('place-25');
   });
@@ -121,7 +121,7 @@ describe('25 places, 1 km apart', () => {
     const getFreshFix = jest.spyOn(phone.geofencing, 'getFreshFix');
 
     updatePlace(getRuntime(phone).vault, 'place-25', changes);
-    await runBackgroundTasks();
+    await runPendingTasks();
 
     expect(getFreshFix).toHaveBeenCalledTimes(fixCount);
   });
@@ -151,7 +151,7 @@ describe('25 places, 1 km apart', () => {
     jest.spyOn(phone.geofencing, 'getFreshFix').mockResolvedValue(null);
 
     phone.appLifecycle.relaunchApp();
-    await runBackgroundTasks();
+    await runPendingTasks();
 
     expect(listRegionIds(phone)).toContain('place-25');
   });

@@ -7,8 +7,8 @@ import {
   listNotificationBodies,
   listRegionIds,
   movePhone,
-  runBackgroundTasks,
 } from '../../../../test/support/reminderActions';
+import { runPendingTasks } from '../../../../test/support/runPendingTasks';
 import { MINUTE_MS } from '../../../constants/durations';
 import { deletePlace } from '../../places/deletePlace';
 import { updatePlace } from '../../places/updatePlace';
@@ -55,7 +55,7 @@ it('removes the notification when its code changes', async () => {
   const [code] = vault.listCodes('home');
 
   vault.commitChanges({ saved: [{ ...code, value: '9999' }] });
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(listNotificationBodies(phone)).toEqual([]);
 });
@@ -67,7 +67,7 @@ it.each([
   const phone = await createArrivedPhone();
 
   updatePlace(getRuntime(phone).vault, placeId, { name: 'Renamed' });
-  await runBackgroundTasks();
+  await runPendingTasks();
 
   expect(listNotificationBodies(phone)).toEqual(expectedBodies);
 });
@@ -76,7 +76,7 @@ describe('timeout', () => {
   it('keeps the notification for 14 minutes', async () => {
     const phone = await createArrivedPhone();
 
-    await runBackgroundTasks(14 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(14 * MINUTE_MS);
 
     expect(listNotificationBodies(phone)).toEqual(['Maple Court: 4821']);
   });
@@ -85,7 +85,7 @@ describe('timeout', () => {
     const phone = await createArrivedPhone();
     phone.appLifecycle.terminateProcess();
 
-    await runBackgroundTasks(15 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(15 * MINUTE_MS);
 
     expect(listNotificationBodies(phone)).toEqual([]);
   });
@@ -93,7 +93,7 @@ describe('timeout', () => {
   it('removes it on iOS after 15 minutes with the app open', async () => {
     const phone = await createArrivedPhone({ isTimeoutSupported: false });
 
-    await runBackgroundTasks(15 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(15 * MINUTE_MS);
 
     expect(listNotificationBodies(phone)).toEqual([]);
   });
@@ -101,10 +101,10 @@ describe('timeout', () => {
   it('removes it on iOS at the next launch, even with location off', async () => {
     const phone = await createArrivedPhone({ isTimeoutSupported: false });
     phone.appLifecycle.terminateProcess();
-    await runBackgroundTasks(15 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(15 * MINUTE_MS);
 
     phone.location.isSwitchedOn.setValue(false);
-    await runBackgroundTasks();
+    await runPendingTasks();
 
     expect(listNotificationBodies(phone)).toEqual([]);
   });
@@ -124,7 +124,7 @@ describe('history', () => {
     const phone = await createArrivedPhone();
 
     deletePlace(getRuntime(phone).vault, 'home');
-    await runBackgroundTasks();
+    await runPendingTasks();
 
     expect(listHistoryRows(phone)).toEqual([]);
   });
@@ -147,7 +147,7 @@ describe('an empty vault', () => {
       const phone = await createArrivedPhone();
 
       await getRuntime(phone).vaultLock[methodName]();
-      await runBackgroundTasks();
+      await runPendingTasks();
 
       expect(getMonitoringState(phone)).toEqual(STOPPED_STATE);
     },
@@ -159,7 +159,7 @@ describe('an empty vault', () => {
     await phone.database.deleteFiles();
 
     phone.appLifecycle.moveToForeground();
-    await runBackgroundTasks();
+    await runPendingTasks();
 
     expect(getMonitoringState(phone)).toEqual(STOPPED_STATE);
   });

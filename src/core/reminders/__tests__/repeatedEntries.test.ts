@@ -5,13 +5,12 @@ import {
   dropExitEvents,
   listNotificationBodies,
   movePhone,
-  runBackgroundTasks,
 } from '../../../../test/support/reminderActions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../constants/durations';
 
 async function reenterHome(phone, absenceMs) {
   await movePhone(phone, 800);
-  await runBackgroundTasks(absenceMs);
+  await jest.advanceTimersByTimeAsync(absenceMs);
   await movePhone(phone, 1000);
 }
 
@@ -51,7 +50,7 @@ it('alerts again 10 minutes after the exit', async () => {
 it('measures the 10 minutes from an exit that starts the process', async () => {
   const phone = await createMonitoringPhone();
   await movePhone(phone, 1000);
-  await runBackgroundTasks(HOUR_MS);
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
   phone.appLifecycle.terminateProcess();
 
   await reenterHome(phone, MINUTE_MS);
@@ -118,7 +117,7 @@ it('shows the code when an exit is delivered after the re-entry', async () => {
   await movePhone(phone, 1000);
 
   await reenterHome(phone, 20_000);
-  await runBackgroundTasks(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(listNotificationBodies(phone)).toEqual(['Maple Court: 4821']);
   expect(phone.notifications.alertCount).toBe(1);
