@@ -21,6 +21,14 @@ export class Preview {
     return this.phone.getByRole(role, { name, exact: true });
   }
 
+  async waitForText(text: string | RegExp) {
+    await this.phone
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+  }
+
   async pressButton(name: string | RegExp) {
     await this.getControl('button', name).click();
   }

@@ -6,6 +6,7 @@ import { AppSection } from './sections/AppSection';
 import { BillingSection } from './sections/BillingSection';
 import { ClockSection } from './sections/ClockSection';
 import { CompanionSection } from './sections/CompanionSection';
+import { DataSection } from './sections/DataSection';
 import { DeviceSection } from './sections/DeviceSection';
 import { LinkSection } from './sections/LinkSection';
 import { LocationSection } from './sections/LocationSection';
@@ -39,7 +40,8 @@ export function Simulator(props: BrowserPhone): ReactNode {
           </p>
         </header>
         <div className='panel-sections'>
-          <AppSection {...props} />
+          <AppSection phone={phone} />
+          <DataSection {...props} />
           <LocationSection phone={phone} />
           <NotificationSection phone={phone} />
           <DeviceSection phone={phone} />

@@ -1,21 +1,5 @@
-import type { Locator } from '@playwright/test';
-
+import { dragHorizontally } from '../dragHorizontally';
 import { expect, test } from '../fixtures';
-
-/** Drags horizontally through the middle, between fractions of the width. */
-async function dragHorizontally(
-  target: Locator,
-  startFraction: number,
-  endFraction: number,
-) {
-  await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  const { mouse } = target.page();
-  await mouse.move(x + width * startFraction, y + height / 2);
-  await mouse.down();
-  await mouse.move(x + width * endFraction, y + height / 2, { steps: 8 });
-  await mouse.up();
-}
 
 test('a dragged pin is reported as moved and can be moved back', async ({
   preview,

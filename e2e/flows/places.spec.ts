@@ -1,15 +1,11 @@
+import { dragHorizontally } from '../dragHorizontally';
 import { expect, test } from '../fixtures';
 import type { Preview } from '../Preview';
 
 async function deleteBySwipe(preview: Preview, name: string) {
-  const { mouse } = preview.page;
   await preview.phone.getByText(/^You’re here/).waitFor();
   const row = preview.getControl('button', new RegExp(`^${name},`));
-  await row.hover();
-  const box = (await row.boundingBox())!;
-  await mouse.down();
-  await mouse.move(box.x + 20, box.y + box.height / 2, { steps: 10 });
-  await mouse.up();
+  await dragHorizontally(row, 0.5, 0.05);
   await preview.pressButton(`Delete ${name}`);
   await preview.pressButton('Delete');
   await preview.phone.getByText('Place deleted.').waitFor();

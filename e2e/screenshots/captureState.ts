@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { TINT_IDS, type TintId } from '../../src/models/settings';
 import type { Preview } from '../Preview';
 
-const OUTPUT_DIRECTORY = join(__dirname, '../../build/screenshots');
+export const OUTPUT_DIRECTORY = join(__dirname, '../../build/screenshots');
 /** Longer than a sheet's transition. */
 const RENDER_DELAY_MS = 400;
 
@@ -31,16 +31,9 @@ export async function captureState(preview: Preview, name: string) {
   await preview.page.emulateMedia({ colorScheme: 'light' });
 }
 
-/** Also captures every other tint, 320 by 568, and that size at 200% text. */
-export async function captureMainScreen(preview: Preview, name: string) {
+/** Also captures 320 by 568, and that size at 200% text. */
+export async function captureAllSizes(preview: Preview, name: string) {
   await captureState(preview, name);
-
-  const [defaultTintId, ...otherTintIds] = TINT_IDS;
-  for (const tintId of otherTintIds) {
-    await setTint(preview, tintId);
-    await saveScreenshot(preview, 'tints', `${name}-${tintId}`);
-  }
-  await setTint(preview, defaultTintId);
 
   const smallPhoneStyle = await preview.page.addStyleTag({
     content: '.phone { width: 320px !important; height: 568px !important }',
@@ -50,4 +43,15 @@ export async function captureMainScreen(preview: Preview, name: string) {
   await saveScreenshot(preview, 'large-text', name);
   await preview.selectPanelOption('Text size', 'Default');
   await smallPhoneStyle.evaluate(element => (element as Element).remove());
+}
+
+/** Captures all sizes and every tint. */
+export async function captureMainScreen(preview: Preview, name: string) {
+  const [defaultTintId, ...otherTintIds] = TINT_IDS;
+  for (const tintId of otherTintIds) {
+    await setTint(preview, tintId);
+    await saveScreenshot(preview, 'tints', `${name}-${tintId}`);
+  }
+  await setTint(preview, defaultTintId);
+  await captureAllSizes(preview, name);
 }

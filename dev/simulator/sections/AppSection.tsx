@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { BrowserPhone } from '../../browser/openBrowserPhone';
 import { ActionButtons, PanelSection } from '../controls';
+import type { PhoneProps } from '../PhoneProps';
 
-export function AppSection({ phone, resetPhone }: BrowserPhone): ReactNode {
+export function AppSection({ phone }: PhoneProps): ReactNode {
   const { appLifecycle, backButton } = phone;
   return (
     <PanelSection title='App'>
@@ -14,8 +14,6 @@ export function AppSection({ phone, resetPhone }: BrowserPhone): ReactNode {
           'Close app': () => appLifecycle.terminateProcess(),
           Relaunch: () => appLifecycle.relaunchApp(),
           'Android back': () => backButton.pressButton(),
-          'Fresh install': () => resetPhone(false),
-          'Reset to samples': () => resetPhone(true),
         }}
       />
     </PanelSection>
