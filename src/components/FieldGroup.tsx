@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { clsx } from 'clsx';
 
-import { FieldError } from '../../../components/FieldError';
-import { Text } from '../../../components/Text';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
 
 interface FieldGroupProps {
   label: string;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '../../components/FieldError';
+import { FieldGroup } from '../../components/FieldGroup';
 import { Text } from '../../components/Text';
 import { MAX_PHOTO_COUNT } from '../../constants/limits';
 import { useServices } from '../../hooks/useServices';
@@ -28,10 +27,7 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactNode {
   );
 
   return (
-    <View className='gap-1.5'>
-      <Text variant='label' color='muted'>
-        {t('photos.title')}
-      </Text>
+    <FieldGroup label={t('photos.title')} error={errorMessage}>
       <PhotoGrid
         photos={photos}
         onRemove={id => onChange(photos.filter(photo => photo.id !== id))}>
@@ -54,7 +50,6 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactNode {
           {t('photos.limitReached', { maxCount: MAX_PHOTO_COUNT })}
         </Text>
       )}
-      <FieldError message={errorMessage} />
-    </View>
+    </FieldGroup>
   );
 }

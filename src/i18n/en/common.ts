@@ -11,6 +11,7 @@ export const common = {
   keepIt: 'Keep it',
   notNow: 'Not now',
   openSettings: 'Open Settings',
+  openSettingsFailed: 'Couldn’t open Settings. Open it from your home screen.',
   save: 'Save',
   saveFailed: 'That wasn’t saved. Check your free storage and try again.',
   tryAgain: 'Try again',

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { useAppSettingsLink } from '../../../hooks/useAppSettingsLink';
 import { useAuthenticationIcon } from '../../../hooks/useAuthenticationIcon';
-import { useServices } from '../../../hooks/useServices';
 import { useLock } from '../../../reducers/LockProvider';
 
 export function UnlockButton({
@@ -12,7 +12,7 @@ export function UnlockButton({
   isFirstRun: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { permissions } = useServices();
+  const openAppSettings = useAppSettingsLink();
   const { authenticationMethod, status, unlockApp } = useLock();
   const icon = useAuthenticationIcon();
 
@@ -21,7 +21,7 @@ export function UnlockButton({
       <Button
         label={t('common.openSettings')}
         variant='primaryOnTint'
-        onPress={() => permissions.openAppSettings()}
+        onPress={openAppSettings}
       />
     );
   }

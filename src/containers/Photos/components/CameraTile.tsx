@@ -3,8 +3,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
+import { showErrorToast } from '../../../components/toast';
+import { useAppSettingsLink } from '../../../hooks/useAppSettingsLink';
 import { usePermission } from '../../../hooks/usePermission';
-import { useServices } from '../../../hooks/useServices';
 import { CameraOverlay } from './CameraOverlay';
 import { ActionTile } from './tiles';
 
@@ -15,16 +16,16 @@ export function CameraTile({
   onCapture: (fileBytes: Uint8Array) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { permissions } = useServices();
+  const openAppSettings = useAppSettingsLink();
   const { status, requestPermission } = usePermission('camera');
   const [isOpen, setIsOpen] = useState(false);
   const prompt = status === 'blocked' ? 'blocked' : 'request';
 
-  async function obtainPermission(): Promise<void> {
-    if (status === 'blocked') {
-      await permissions.openAppSettings();
-    } else {
+  async function requestCamera(): Promise<void> {
+    try {
       setIsOpen((await requestPermission()) === 'granted');
+    } catch {
+      showErrorToast(t('photos.cameraFailed'));
     }
   }
 
@@ -42,7 +43,7 @@ export function CameraTile({
         message={t(`photos.cameraPermission.${prompt}.message`)}
         confirmLabel={t(`photos.cameraPermission.${prompt}.action`)}
         cancelLabel={t('common.notNow')}
-        onConfirm={obtainPermission}
+        onConfirm={status === 'blocked' ? openAppSettings : requestCamera}
         onClose={() => setIsOpen(false)}
       />
       {isOpen && status === 'granted' && (

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { ScreenFooter } from '../../../components/ScreenFooter';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import {
   buildEditValues,
   createCodeValues,
@@ -13,9 +15,9 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { PlaceFormValues } from '../../../models/placeForm';
 import type { PlaceSummary } from '../../../models/placeSummary';
 import type { PlaceFormSection } from '../../../models/routes';
+import { FORM_SECTIONS } from '../formSections';
 import { usePlaceForm } from '../hooks/usePlaceForm';
 import { PlaceFormLayout } from './PlaceFormLayout';
-import { SectionTabs } from './SectionTabs';
 
 interface EditPlaceFormProps {
   place: PlaceSummary;
@@ -60,10 +62,15 @@ export function EditPlaceForm(props: EditPlaceFormProps): ReactNode {
       mode='edit'
       isAutoLocateEnabled={initialSection === 'pin'}
       tabs={
-        <SectionTabs
-          selectedSection={form.section}
-          onSelect={form.showSection}
-        />
+        <View className='px-4 pb-3'>
+          <SegmentedControl
+            role='tab'
+            values={FORM_SECTIONS}
+            selectedValue={form.section}
+            getLabel={section => t(`placeForm.${section}.tab`)}
+            onSelect={form.showSection}
+          />
+        </View>
       }
       footer={
         <ScreenFooter>

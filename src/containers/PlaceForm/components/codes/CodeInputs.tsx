@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeField } from '../../../../components/CodeField';
 import { CodeMask } from '../../../../components/CodeMask';
+import { FieldGroup } from '../../../../components/FieldGroup';
 import { TextField } from '../../../../components/TextField';
 import type { CodeReveal } from '../../../../hooks/useCodeReveal';
 import type { CodeFormValues } from '../../../../models/placeForm';
 import { useTextField } from '../../hooks/useTextField';
-import { FieldGroup } from '../FieldGroup';
 
 export interface CodeInputsProps {
   code: CodeFormValues;

@@ -6,9 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../../components/Chip';
+import { FieldGroup } from '../../../../components/FieldGroup';
 import { listTagsByUsage, resolveTag } from '../../../../core/places/tags';
 import { usePlaces } from '../../../../reducers/PlacesProvider';
-import { FieldGroup } from '../FieldGroup';
 import { NewTagSheet } from './NewTagSheet';
 
 const MAX_SUGGESTION_COUNT = 12;

@@ -4,11 +4,11 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '../../../../components/categoryIcons';
+import { FieldGroup } from '../../../../components/FieldGroup';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { CATEGORIES } from '../../../../models/place';
 import { useFormValue } from '../../hooks/useFormValue';
-import { FieldGroup } from '../FieldGroup';
 
 /** Four tiles in a row, and fewer when large text widens them. */
 const styles = StyleSheet.create({ tile: { minWidth: '25%' } });
