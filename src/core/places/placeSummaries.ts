@@ -29,9 +29,9 @@ export function getPlaceSummary(
     return null;
   }
   return {
-    ...(place ?? buildRecoveredPlace(codes[0])),
     codes: codes.map(({ id, label, expiresAt }) => ({ id, label, expiresAt })),
     photoIds: vault.listPhotos(placeId).map(photo => photo.id),
+    ...(place ?? buildRecoveredPlace(codes[0])),
   };
 }
 

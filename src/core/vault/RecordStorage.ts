@@ -23,18 +23,17 @@ export class RecordStorage {
   ) {}
 
   readRecords(): StoredRecords {
-    const rows = this.database.execute<RecordKey & { blob: Uint8Array }>(
-      'SELECT type, id, blob FROM records',
+    const rows = this.database.execute<{ key: string; blob: Uint8Array }>(
+      "SELECT type || ':' || id AS key, blob FROM records",
     );
     const records: VaultRecord[] = [];
     const damagedKeys: RecordKey[] = [];
-    for (const { type, id, blob } of rows) {
+    for (const { key, blob } of rows) {
       try {
-        records.push(
-          this.cipher.decryptJson(blob, `${type}:${id}`) as VaultRecord,
-        );
+        records.push(this.cipher.decryptJson(blob, key) as VaultRecord);
       } catch {
-        damagedKeys.push({ type, id });
+        const [type, id] = key.split(':');
+        damagedKeys.push({ type, id } as RecordKey);
       }
     }
     return { records, damagedKeys };
