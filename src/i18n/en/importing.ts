@@ -47,6 +47,10 @@ export const importing = {
     save_other: 'Save {{count, number}} codes',
     saved_one: '{{count, number}} code saved.',
     saved_other: '{{count, number}} codes saved.',
+    savedWithOverflow_one:
+      'Saved, with 1 extra place to fit all notes and tags.',
+    savedWithOverflow_other:
+      'Saved, with {{count, number}} extra places to fit all notes and tags.',
   },
   review: {
     title: 'Needs a look',

@@ -150,6 +150,17 @@ describe('ImportScreen', () => {
     expect(screen.getByRole('checkbox', { name: /^Mum/ })).toBeChecked();
   });
 
+  it('reports a place that was added for excess notes', async () => {
+    const phone = await renderImport({
+      places: [buildPlace({ notes: 'a'.repeat(500) })],
+    });
+    await chooseCsvFile(phone, 'name,code,notes\nMaple Court,1111,Ring twice');
+
+    await pressButton('Save 1 code');
+
+    expect(screen.getByText(/^Saved, with 1 extra place/)).toBeOnTheScreen();
+  });
+
   it('names a missing column', async () => {
     const phone = await renderImport();
 

@@ -55,18 +55,29 @@ export function PreviewFooter({
   const [isConfirming, setIsConfirming] = useState(false);
   const count = entries.length;
 
+  function saveCheckedEntries(): void {
+    const { overflowPlaceCount } = saveEntries(
+      runtime,
+      entries,
+      clock.getTime(),
+    );
+    showSuccessToast(
+      overflowPlaceCount > 0
+        ? t('importing.preview.savedWithOverflow', {
+            count: overflowPlaceCount,
+          })
+        : t('importing.preview.saved', { count }),
+    );
+    onSaved();
+  }
+
   const {
     mutate,
     isPending,
     data: isSaved,
   } = useMutation({
     onMutate: () => setIsConfirming(false),
-    mutationFn: () =>
-      saveWithUpgrade(() => {
-        saveEntries(runtime, entries, clock.getTime());
-        showSuccessToast(t('importing.preview.saved', { count }));
-        onSaved();
-      }),
+    mutationFn: () => saveWithUpgrade(saveCheckedEntries),
     onError: () => showErrorToast(t('common.saveFailed')),
   });
 

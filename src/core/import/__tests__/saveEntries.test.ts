@@ -55,6 +55,51 @@ describe('saveEntries', () => {
     expect(places).toMatchObject([{ lat: 59 }, { lat: 48 }]);
   });
 
+  it('saves notes beyond 500 characters in a second place', async () => {
+    const firstNotes = 'a'.repeat(300);
+    const secondNotes = 'b'.repeat(200);
+
+    const places = await importCsv(
+      `name,code,notes\nGym,1111,${firstNotes}\nGym,2222,${secondNotes}`,
+    );
+
+    expect(places).toMatchObject([
+      { name: 'Gym', notes: firstNotes },
+      { name: 'Gym', notes: secondNotes },
+    ]);
+  });
+
+  it('saves tags beyond 20 in a second place', async () => {
+    const tags = Array.from('abcdefghijklmnopqrst');
+
+    const places = await importCsv(
+      `name,code,tags\nGym,1111,${tags.join(';')}\nGym,2222,work`,
+    );
+
+    expect(places).toMatchObject([{ tags }, { tags: ['work'] }]);
+  });
+
+  it('copies the pin and reminder settings to the second place', async () => {
+    const settings = { lat: 59, lng: 18, isCodeShownOnArrival: false };
+
+    const places = await importCsv('name,code,notes\nMaple Court,1111,Ring', {
+      places: [buildPlace({ ...settings, notes: 'a'.repeat(500) })],
+    });
+
+    expect(places[1]).toMatchObject({ ...settings, notes: 'Ring' });
+  });
+
+  it.each([
+    ['Flat 12', 'Flat 12'],
+    ['Flat 1', 'Flat 12\nFlat 1'],
+  ])('merges the notes "Flat 12" and %j into %j', async (notes, expected) => {
+    const places = await importCsv(
+      `name,code,notes\nGym,1111,Flat 12\nGym,2222,${notes}`,
+    );
+
+    expect(places).toMatchObject([{ notes: expected }]);
+  });
+
   it('adds details to a saved place and keeps its own', async () => {
     const places = await importCsv(
       'name,code,category,tags,notes\nMaple Court,1111,gym,work,Ring twice',
