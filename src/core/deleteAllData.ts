@@ -1,8 +1,21 @@
 import { DEFAULT_SETTINGS } from '../models/settings';
 import type { Runtime } from './Runtime';
 import { deleteSyncedRecords } from './sync/deleteSyncedRecords';
+import { SYNCED_TYPES } from './sync/remoteId';
 
 export type DeletionScope = 'thisPhone' | 'everyDevice';
+
+/** True after an attempt that uploaded its tombstones and turned sync off. */
+function areSyncedRecordsDeleted({
+  settings,
+  vault,
+}: Pick<Runtime, 'settings' | 'vault'>): boolean {
+  return (
+    !settings.getValue().syncOn &&
+    vault.isUnlocked() &&
+    SYNCED_TYPES.every(type => vault.listRecords(type).length === 0)
+  );
+}
 
 /**
  * Erases this phone, except for Plus and the app icon. Reminders and companions
@@ -17,7 +30,7 @@ export async function deleteAllData(
   scope: DeletionScope,
 ): Promise<void> {
   const { passes, settings, sync, vaultLock } = runtime;
-  if (scope === 'everyDevice') {
+  if (scope === 'everyDevice' && !areSyncedRecordsDeleted(runtime)) {
     await deleteSyncedRecords(runtime);
   }
   await passes.revokeAllPasses();

@@ -1,9 +1,19 @@
 import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
+import { callWithRetry } from '../callWithRetry';
 import { TaskQueue } from '../events/TaskQueue';
 import { ValueStore } from '../events/ValueStore';
 
 const STORAGE_KEY = 'settings';
+
+/** Invalid JSON reads as empty, so that the next update can replace it. */
+function parseSettings(json: string | null): Partial<Settings> {
+  try {
+    return JSON.parse(json ?? '{}');
+  } catch {
+    return {};
+  }
+}
 
 /** Holds the defaults until the stored settings are loaded. */
 export class SettingsStore {
@@ -16,7 +26,9 @@ export class SettingsStore {
 
   constructor(private readonly storage: KeyValueStorage) {
     this.initialLoad = this.queue.runTask(async () => {
-      const settings = await this.readSettings().catch(() => DEFAULT_SETTINGS);
+      const settings = await callWithRetry(() => this.readSettings()).catch(
+        () => DEFAULT_SETTINGS,
+      );
       this.current.setValue(settings);
     });
   }
@@ -29,13 +41,25 @@ export class SettingsStore {
   updateSettings(changes: Partial<Settings>): Promise<void> {
     return this.queue.runTask(async () => {
       const settings = { ...(await this.readSettings()), ...changes };
-      await this.storage.setItem(STORAGE_KEY, JSON.stringify(settings));
+      await this.writeSettings(settings);
       this.current.setValue(settings);
     });
   }
 
   private async readSettings(): Promise<Settings> {
     const json = await this.storage.getItem(STORAGE_KEY);
-    return { ...DEFAULT_SETTINGS, ...JSON.parse(json ?? '{}') };
+    return { ...DEFAULT_SETTINGS, ...parseSettings(json) };
+  }
+
+  private async writeSettings(settings: Settings): Promise<void> {
+    const json = JSON.stringify(settings);
+    try {
+      await this.storage.setItem(STORAGE_KEY, json);
+    } catch (error) {
+      // A write can take effect and still report an error.
+      if ((await this.storage.getItem(STORAGE_KEY)) !== json) {
+        throw error;
+      }
+    }
   }
 }

@@ -2,6 +2,7 @@ import { hex } from '@scure/base';
 
 import type { KeychainItem } from '../../services/Keychain';
 import type { Services } from '../../services/Services';
+import { callWithRetry } from '../callWithRetry';
 import { BlobCipher, KEY_BYTE_COUNT } from './BlobCipher';
 
 const KEYCHAIN_ITEM: KeychainItem = {
@@ -12,6 +13,8 @@ const KEYCHAIN_ITEM: KeychainItem = {
 /** The key of the data that must be readable without a prompt. */
 export class BackgroundKey {
   private key: Uint8Array | null = null;
+  /** True while a created key exists only in memory. */
+  private isWritePending = false;
 
   constructor(
     private readonly services: Pick<Services, 'cryptography' | 'keychain'>,
@@ -22,30 +25,35 @@ export class BackgroundKey {
     if (this.key !== null) {
       return;
     }
-    const storedKey = await this.services.keychain
-      .readSecret(KEYCHAIN_ITEM)
-      .catch(() => null);
+    const { keychain } = this.services;
+    const storedKey = await callWithRetry(() =>
+      keychain.readSecret(KEYCHAIN_ITEM),
+    ).catch(() => null);
     this.key ??= storedKey;
   }
 
-  /** Call only when the index can be rebuilt, which is during an unlock. */
+  /**
+   * Replaces a key that is missing or stays unreadable. Call only when the
+   * index can be rebuilt, which is during an unlock.
+   */
   async loadOrCreateKey(): Promise<void> {
     await this.loadKey();
-    if (this.key !== null) {
-      return;
+    if (this.key === null) {
+      this.key = this.services.cryptography.getRandomBytes(KEY_BYTE_COUNT);
+      this.isWritePending = true;
     }
-    const key = this.services.cryptography.getRandomBytes(KEY_BYTE_COUNT);
-    // A failed write must not block the unlock: the key serves this process,
-    // and the first unlock of the next process creates another.
-    await this.services.keychain
-      .writeSecret(KEYCHAIN_ITEM, key)
-      .catch(() => undefined);
-    this.key = key;
+    if (this.isWritePending) {
+      await this.writeKey(this.key);
+    }
   }
 
   async deleteKey(): Promise<void> {
-    this.key = null;
-    await this.services.keychain.deleteSecret(KEYCHAIN_ITEM.name);
+    try {
+      await this.services.keychain.deleteSecret(KEYCHAIN_ITEM.name);
+    } finally {
+      // Last, so that a concurrent `loadKey` cannot read the deleted key back.
+      this.key = null;
+    }
   }
 
   /** Throws when the key is unavailable. */
@@ -58,6 +66,16 @@ export class BackgroundKey {
     return hex.encode(
       this.services.cryptography.computeSha256(this.requireKey()),
     );
+  }
+
+  private async writeKey(key: Uint8Array): Promise<void> {
+    const { keychain } = this.services;
+    try {
+      await callWithRetry(() => keychain.writeSecret(KEYCHAIN_ITEM, key));
+      this.isWritePending = false;
+    } catch {
+      // A failed write must not block the unlock. The next unlock retries.
+    }
   }
 
   private requireKey(): Uint8Array {

@@ -1,5 +1,6 @@
 import { AUTHENTICATION_MAX_AGE_MS } from '../../constants/durations';
 import { i18n } from '../../i18n';
+import { KeychainError } from '../../services/Keychain';
 import type { Services } from '../../services/Services';
 import type { BackgroundKey } from './BackgroundKey';
 import {
@@ -15,6 +16,8 @@ import type { Vault } from './Vault';
 /** Controls access to the vault. A failed prompt rejects with `KeychainError`. */
 export class VaultLock {
   private lastAuthenticatedAt: number | null = null;
+  private pendingUnlock: Promise<void> | null = null;
+  private pendingClearCount = 0;
 
   constructor(
     private readonly services: Pick<
@@ -30,15 +33,12 @@ export class VaultLock {
     return readKeyVersion(this.services) === null;
   }
 
-  async unlockVault(): Promise<void> {
-    migrateDatabase(this.services.database);
-    const cipher = await readOrCreateMasterKey(
-      this.services,
-      i18n.t('lock.promptTitle'),
-    );
-    this.lastAuthenticatedAt = this.services.clock.getTime();
-    await this.backgroundKey.loadOrCreateKey();
-    this.vault.loadRecords(cipher);
+  /** Concurrent calls share one attempt, so that only one can create a key. */
+  unlockVault(): Promise<void> {
+    this.pendingUnlock ??= this.promptAndLoadRecords().finally(() => {
+      this.pendingUnlock = null;
+    });
+    return this.pendingUnlock;
   }
 
   lockVault(): void {
@@ -69,26 +69,70 @@ export class VaultLock {
   }
 
   /** Moves the ciphertext aside; the next unlock creates a new key version. */
-  async archiveVault(): Promise<void> {
+  archiveVault(): Promise<void> {
     const { database } = this.services;
-    migrateDatabase(database);
-    if (hasStoredRecords(database)) {
-      await database.archiveFile();
-      this.vault.dropRecords('cleared');
-    }
+    return this.clearVault(async () => {
+      migrateDatabase(database);
+      if (hasStoredRecords(database)) {
+        await database.archiveFile();
+      }
+    });
   }
 
   /** Deletes every database file, then the keys that encrypted them. */
-  async deleteVault(): Promise<void> {
+  deleteVault(): Promise<void> {
     const { database, keychain } = this.services;
-    const lastKeyVersion = (await database.countArchivedFiles()) + 1;
-    this.lockVault();
-    await database.deleteFiles();
-    this.vault.dropRecords('cleared');
+    return this.clearVault(async () => {
+      const keyCount = (await database.countArchivedFiles()) + 1;
+      await database.deleteFiles();
+      // A key that cannot be deleted has no ciphertext left to decrypt.
+      await Promise.allSettled([
+        this.backgroundKey.deleteKey(),
+        ...Array.from({ length: keyCount }, (_, index) =>
+          keychain.deleteSecret(getMasterKeyName(index + 1)),
+        ),
+      ]);
+    });
+  }
 
-    await this.backgroundKey.deleteKey();
-    for (let keyVersion = 1; keyVersion <= lastKeyVersion; keyVersion++) {
-      await keychain.deleteSecret(getMasterKeyName(keyVersion));
+  private async promptAndLoadRecords(): Promise<void> {
+    if (this.pendingClearCount > 0) {
+      throw new KeychainError('cancelled');
+    }
+    // A failed attempt must leave no key loaded, since it can replace the key.
+    if (this.vault.isUnlocked()) {
+      this.lockVault();
+    }
+    migrateDatabase(this.services.database);
+    const cipher = await readOrCreateMasterKey(
+      this.services,
+      i18n.t('lock.promptTitle'),
+    );
+    this.lastAuthenticatedAt = this.services.clock.getTime();
+    await this.backgroundKey.loadOrCreateKey();
+    // `lockVault` was called after the prompt succeeded.
+    if (this.lastAuthenticatedAt === null) {
+      throw new KeychainError('cancelled');
+    }
+    this.vault.loadRecords(cipher);
+  }
+
+  /** Excludes unlocks, which would use a removed key for the next database. */
+  private async clearVault(removeFiles: () => Promise<void>): Promise<void> {
+    this.pendingClearCount += 1;
+    try {
+      await this.pendingUnlock?.catch(() => undefined);
+      this.lockVault();
+      await removeFiles();
+      this.vault.dropRecords('cleared');
+    } catch (error) {
+      // The error can follow the removal of the current file.
+      if (this.isFirstRun()) {
+        this.vault.dropRecords('cleared');
+      }
+      throw error;
+    } finally {
+      this.pendingClearCount -= 1;
     }
   }
 }

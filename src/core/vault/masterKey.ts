@@ -45,7 +45,14 @@ export async function readMasterKey(
   return new BlobCipher(services.cryptography, key, keyVersion);
 }
 
-/** Reads the key. Creates one only when the database holds no ciphertext. */
+function isUnavailableError(error: unknown): boolean {
+  return error instanceof KeychainError && error.reason === 'unavailable';
+}
+
+/**
+ * Reads the key. Creates one only when the database holds no ciphertext, and
+ * rejects with the reason `unavailable` only when it holds some.
+ */
 export async function readOrCreateMasterKey(
   services: KeyServices,
   promptTitle: string,
@@ -53,13 +60,15 @@ export async function readOrCreateMasterKey(
   try {
     return await readMasterKey(services, promptTitle);
   } catch (error) {
-    const isUnavailable =
-      error instanceof KeychainError && error.reason === 'unavailable';
-    if (isUnavailable && !hasStoredRecords(services.database)) {
-      return createMasterKey(services, promptTitle);
+    if (!isUnavailableError(error) || hasStoredRecords(services.database)) {
+      throw error;
     }
-    throw error;
   }
+  return createMasterKey(services, promptTitle).catch(error => {
+    throw isUnavailableError(error)
+      ? new Error('masterKey creation failed: reason=unavailable')
+      : error;
+  });
 }
 
 async function createMasterKey(

@@ -1,17 +1,30 @@
 import type { Database } from '../../services/Database';
 
-/** Commits every statement that `writeRows` executes, or none of them. */
+/**
+ * Commits every statement that `writeRows` executes, or none of them. SQLite
+ * can report an I/O error for a `COMMIT` that took effect; the error is then
+ * dropped if `areRowsStored` returns true.
+ */
 export function runTransaction(
   database: Database,
   writeRows: () => void,
+  areRowsStored?: () => boolean,
 ): void {
-  database.execute('BEGIN IMMEDIATE');
   try {
+    database.execute('BEGIN IMMEDIATE');
     writeRows();
-    database.execute('COMMIT');
   } catch (error) {
     rollBackTransaction(database);
     throw error;
+  }
+
+  try {
+    database.execute('COMMIT');
+  } catch (error) {
+    rollBackTransaction(database);
+    if (!areRowsStored?.()) {
+      throw error;
+    }
   }
 }
 
