@@ -1,13 +1,34 @@
 import type { PassLink } from '../../models/guestPass';
 
-/** `#<namespace>.<id>.<passKey>`. Some messaging apps percent-encode the `#`. */
-const FRAGMENT_PATTERN = /(?:#|%23)([0-9a-f]{32}\.[\w-]{21})\.([\w-]{43})/;
+/** `#<namespace>.<id>.<passKey>`. Some mail filters write `*` for `#`. */
+const FRAGMENT_PATTERN = /[#*]([0-9a-f]{32}\.[\w-]{21})\.([\w-]{43})/;
+
+/** Each redirect that wraps a link encodes the `%` once more, as `%25`. */
+const PERCENT_ESCAPE_PATTERN = /%(?:25)*([0-9a-f]{2})/gi;
+
+/** Markdown's backslash, the soft hyphen and the zero-width space. */
+const INSERTED_CHARACTER_PATTERN = /[\\\u00AD\u200B]/g;
 
 /**
- * Finds the first complete link in `text`. The host is ignored, because the app
- * fetches only from its configured store.
+ * The white space of a wrapped line, with a quoted-printable `=` or a reply's
+ * `>`. It must precede something that is not a word or a number: a run with a
+ * capital after a lowercase letter or a digit. Otherwise a sentence could
+ * complete a truncated link.
+ */
+const LINE_WRAP_PATTERN = /[=]? (?=[\w.-]*[a-z0-9][A-Z])/g;
+
+/**
+ * Finds the first complete link in `text`, as mail and messaging apps deliver
+ * it. The host is ignored, because the app fetches only from its own store.
  */
 export function parseGuestPassLink(text: string): PassLink | null {
-  const match = FRAGMENT_PATTERN.exec(text);
+  const plainText = text
+    .replace(PERCENT_ESCAPE_PATTERN, (_, hexDigits: string) =>
+      String.fromCharCode(parseInt(hexDigits, 16)),
+    )
+    .replace(INSERTED_CHARACTER_PATTERN, '')
+    .replace(/\s[\s>]*/g, ' ')
+    .replace(LINE_WRAP_PATTERN, '');
+  const match = FRAGMENT_PATTERN.exec(plainText);
   return match && { recordName: match[1], passKey: match[2] };
 }
