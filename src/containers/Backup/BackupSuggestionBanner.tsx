@@ -18,7 +18,7 @@ export function BackupSuggestionBanner(): ReactNode {
   const settings = useSettings();
   const updateSettings = useSettingsUpdate();
   const isSuggested = useStoreValue({
-    getValue: () => isBackupSuggested(vault, settings),
+    getValue: () => isBackupSuggested(vault, settings, clock.getTime()),
     subscribe: vault.subscribe,
   });
 

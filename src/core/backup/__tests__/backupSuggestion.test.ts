@@ -14,13 +14,41 @@ describe('isBackupSuggested, for a change on 8 January at 09:41', () => {
     [false, { lastBackupAt: '2027-01-08T09:41:00.000Z' }],
     [false, { backupSuggestionDismissedAt: '2026-12-10T09:41:00.000Z' }],
     [true, { backupSuggestionDismissedAt: '2026-12-08T09:41:00.000Z' }],
+    [true, { lastBackupAt: '2037-01-08T09:41:00.000Z' }],
+    [true, { backupSuggestionDismissedAt: '2037-01-08T09:41:00.000Z' }],
   ])('is %s with the settings %j', async (expected, settings) => {
     const { vault } = getRuntime(
       await createUnlockedPhone({ places: [buildPlace()] }),
     );
 
-    expect(isBackupSuggested(vault, { ...DEFAULT_SETTINGS, ...settings })).toBe(
-      expected,
+    expect(
+      isBackupSuggested(
+        vault,
+        { ...DEFAULT_SETTINGS, ...settings },
+        Date.now(),
+      ),
+    ).toBe(expected);
+  });
+});
+
+describe('isBackupSuggested, for a change under a clock that was a year fast', () => {
+  const NOW = '2026-01-08T09:41:00.000Z';
+
+  it.each([
+    [true, {}],
+    [false, { lastBackupAt: NOW }],
+    [false, { backupSuggestionDismissedAt: NOW }],
+  ])('is %s with the settings %j', async (expected, settings) => {
+    const { vault } = getRuntime(
+      await createUnlockedPhone({ places: [buildPlace()] }),
     );
+
+    expect(
+      isBackupSuggested(
+        vault,
+        { ...DEFAULT_SETTINGS, ...settings },
+        Date.parse(NOW),
+      ),
+    ).toBe(expected);
   });
 });
