@@ -3,6 +3,11 @@ import type {
   Cryptography,
   ScryptParameters,
 } from '../../services/Cryptography';
+import {
+  ByteReader,
+  ByteWriter,
+  LENGTH_BYTE_COUNT,
+} from '../encoding/byteSections';
 import { encodeUtf8 } from '../encoding/utf8';
 import { BackupError } from './BackupError';
 import {
@@ -19,9 +24,9 @@ export const MAX_BACKUP_BYTE_COUNT = 100_000_000;
 
 /** 32 MiB of memory; `p` triples the time per guess at no further memory. */
 const SCRYPT_PARAMETERS: ScryptParameters = { N: 2 ** 15, r: 8, p: 3 };
-const UINT32_BYTE_COUNT = 4;
+const NONCE_BYTE_COUNT = 12;
 const TAG_BYTE_COUNT = 16;
-const SECTION_OVERHEAD_BYTE_COUNT = UINT32_BYTE_COUNT + TAG_BYTE_COUNT;
+const SECTION_OVERHEAD_BYTE_COUNT = LENGTH_BYTE_COUNT + TAG_BYTE_COUNT;
 
 /** Receives 0 to 1. The work waits for it, which lets a screen render. */
 export type ProgressListener = (fraction: number) => Promise<void>;
@@ -44,7 +49,7 @@ async function deriveSectionParameters(
     header.scryptParameters,
   );
   return sectionIndex => {
-    const nonce = new Uint8Array(NONCE_PREFIX_BYTE_COUNT + UINT32_BYTE_COUNT);
+    const nonce = new Uint8Array(NONCE_BYTE_COUNT);
     nonce.set(header.noncePrefix);
     new DataView(nonce.buffer).setUint32(NONCE_PREFIX_BYTE_COUNT, sectionIndex);
     return { key, nonce, additionalData };
@@ -85,21 +90,18 @@ export async function encryptSections(
     passphrase,
   );
 
-  const file = new Uint8Array(header.fileByteCount);
-  file.set(encodeHeader(header));
-  let offset = HEADER_BYTE_COUNT;
+  const writer = new ByteWriter(header.fileByteCount);
+  writer.writeBytes(encodeHeader(header));
   for (const [index, section] of sections.entries()) {
     const { ciphertext, tag } = cryptography.encryptAesGcm(
       getParameters(index),
       section,
     );
-    new DataView(file.buffer).setUint32(offset, ciphertext.length);
-    file.set(ciphertext, offset + UINT32_BYTE_COUNT);
-    offset += ciphertext.length + SECTION_OVERHEAD_BYTE_COUNT;
-    file.set(tag, offset - TAG_BYTE_COUNT);
-    await onProgress?.(offset / file.length);
+    writer.writeSection(ciphertext);
+    writer.writeBytes(tag);
+    await onProgress?.(writer.offset / header.fileByteCount);
   }
-  return file;
+  return writer.bytes;
 }
 
 /** Returns the payloads given to `encryptSections`, or throws `BackupError`. */
@@ -114,24 +116,19 @@ export async function decryptSections(
     passphrase,
   );
 
-  const view = new DataView(file.buffer, file.byteOffset, file.length);
+  const reader = new ByteReader(file, HEADER_BYTE_COUNT);
   const sections: Uint8Array[] = [];
-  let offset = HEADER_BYTE_COUNT;
-  for (let index = 0; offset < file.length; index++) {
+  for (let index = 0; reader.offset < file.length; index++) {
     try {
-      const ciphertextOffset = offset + UINT32_BYTE_COUNT;
-      const tagOffset = ciphertextOffset + view.getUint32(offset);
-      offset = tagOffset + TAG_BYTE_COUNT;
+      const ciphertext = reader.readSection();
+      const tag = reader.readBytes(TAG_BYTE_COUNT);
       sections.push(
-        cryptography.decryptAesGcm(getParameters(index), {
-          ciphertext: file.subarray(ciphertextOffset, tagOffset),
-          tag: file.subarray(tagOffset, offset),
-        }),
+        cryptography.decryptAesGcm(getParameters(index), { ciphertext, tag }),
       );
     } catch {
       throw new BackupError(index === 0 ? 'wrongPassphrase' : 'corrupted');
     }
-    await onProgress?.(offset / file.length);
+    await onProgress?.(reader.offset / file.length);
   }
   return sections.slice(1);
 }

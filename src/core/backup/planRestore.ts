@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import type { Backup, BackupRecord } from '../../models/backup';
 import type { Place } from '../../models/place';
+import { readPhotoData } from '../vault/readPhotoData';
 import { isNewerRevision } from '../vault/recordOrder';
 import type { Vault } from '../vault/Vault';
 
@@ -19,15 +20,19 @@ function isDeletedSinceBackup(vault: Vault, record: BackupRecord): boolean {
   return current?.isDeleted === true && !isNewerRevision(record, current);
 }
 
-/** Returns null when the vault holds this revision or a newer live one. */
+/** Whether the vault can read this revision of `record`, or a newer live one. */
+function isUpToDate(vault: Vault, record: BackupRecord): boolean {
+  return (
+    !isNewerRevision(record, vault.getRecord(record.type, record.id)) &&
+    (record.type !== 'photo' || readPhotoData(vault, record.id) !== null)
+  );
+}
+
 function selectStatus(
   vault: Vault,
   record: BackupRecord,
   place: Place | undefined,
-): RestoreItem['status'] | null {
-  if (!isNewerRevision(record, vault.getRecord(record.type, record.id))) {
-    return null;
-  }
+): RestoreItem['status'] {
   if (
     isDeletedSinceBackup(vault, record) ||
     (place && isDeletedSinceBackup(vault, place))
@@ -46,17 +51,16 @@ export function planRestore(vault: Vault, backup: Backup): RestoreItem[] {
   );
   const itemsByKey = new Map<string, RestoreItem>();
 
-  for (const record of backup.records) {
+  const records = backup.records.filter(record => !isUpToDate(vault, record));
+  for (const record of records) {
     const placeId = record.type === 'place' ? record.id : record.placeId;
     const place = placesById.get(placeId);
     const status = selectStatus(vault, record, place);
-    if (status !== null) {
-      const key = status === 'deleted' ? `deleted:${placeId}` : placeId;
-      const name = place?.name ?? i18n.t('places.recoveredCodes');
-      const item = itemsByKey.get(key) ?? { key, name, status, records: [] };
-      item.records.push(record);
-      itemsByKey.set(key, item);
-    }
+    const key = status === 'deleted' ? `deleted:${placeId}` : placeId;
+    const name = place?.name ?? i18n.t('places.recoveredCodes');
+    const item = itemsByKey.get(key) ?? { key, name, status, records: [] };
+    item.records.push(record);
+    itemsByKey.set(key, item);
   }
   return Array.from(itemsByKey.values());
 }

@@ -1,8 +1,6 @@
-import { hex } from '@scure/base';
-
 import type { Services } from '../../services/Services';
-import type { Unsubscribe } from '../../services/Unsubscribe';
-import { encodeUtf8 } from '../encoding/utf8';
+import { computeJsonHash } from '../encoding/computeJsonHash';
+import { RestartableTimer } from '../events/RestartableTimer';
 import { TaskQueue } from '../events/TaskQueue';
 
 export interface Companion<Payload> {
@@ -17,7 +15,7 @@ export interface Companion<Payload> {
  */
 export class PayloadPublisher<Payload> {
   private readonly queue = new TaskQueue();
-  private cancelTimer: Unsubscribe | null = null;
+  private readonly timer: RestartableTimer;
   /** A hash, because a payload's codes must not outlive the vault's lock. */
   private sentHash: string | null = null;
 
@@ -27,17 +25,18 @@ export class PayloadPublisher<Payload> {
       'appLifecycle' | 'clock' | 'cryptography'
     >,
     private readonly companion: Companion<Payload>,
-  ) {}
+  ) {
+    this.timer = new RestartableTimer(services.clock, () => this.queueUpdate());
+  }
 
   /** Does no work in the caller's task, and merges a burst of calls. */
   scheduleUpdate(): void {
-    const { appLifecycle, clock } = this.services;
-    this.cancelTimer?.();
     // Timers do not fire in the background.
-    if (appLifecycle.getState() === 'background') {
+    if (this.services.appLifecycle.getState() === 'background') {
+      this.timer.cancelTimer();
       this.queueUpdate();
     } else {
-      this.cancelTimer = clock.startTimer(0, () => this.queueUpdate());
+      this.timer.restartTimer(0);
     }
   }
 
@@ -61,8 +60,7 @@ export class PayloadPublisher<Payload> {
     if (payload === undefined) {
       return;
     }
-    const bytes = encodeUtf8(JSON.stringify(payload));
-    const hash = hex.encode(this.services.cryptography.computeSha256(bytes));
+    const hash = computeJsonHash(this.services.cryptography, payload);
     if (hash !== this.sentHash) {
       this.sentHash = hash;
       await this.companion.sendPayload(payload);

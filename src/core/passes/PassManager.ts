@@ -1,8 +1,8 @@
 import type { VaultRecord } from '../../models/record';
 import type { Services } from '../../services/Services';
 import type { CoreState } from '../CoreState';
+import { RunScheduler } from '../events/RunScheduler';
 import type { Vault } from '../vault/Vault';
-import { waitUntilUnlocked } from '../vault/waitUntilUnlocked';
 import { buildPass, PassRequestError, type PassRequest } from './buildPass';
 import { updateGuestPass } from './localPasses';
 import { PassNamespaces } from './PassNamespaces';
@@ -32,6 +32,7 @@ export class PassManager {
   private readonly vault: Vault;
   private readonly namespaces: PassNamespaces;
   private readonly reconciler: PassReconciler;
+  private readonly scheduler: RunScheduler;
 
   constructor(
     private readonly services: PassServices,
@@ -40,26 +41,25 @@ export class PassManager {
     this.vault = vault;
     this.namespaces = new PassNamespaces(services);
     this.reconciler = new PassReconciler(services, vault, this.namespaces);
+    this.scheduler = new RunScheduler(services, () =>
+      this.reconciler.reconcilePasses().then(
+        () => this.scheduler.resetBackoff(),
+        () => this.scheduler.scheduleRetry(),
+      ),
+    );
   }
 
   startListening(): void {
-    const { appLifecycle, network } = this.services;
-    const { reconciler } = this;
     this.vault.subscribe(event => {
       if (
         event.type === 'unlocked' ||
         (event.type === 'committed' && event.records.some(canEndPass))
       ) {
-        reconciler.scheduleRun();
+        this.scheduler.scheduleRun();
       }
     });
-    appLifecycle.onStateChange(state => {
-      if (state === 'active') {
-        reconciler.scheduleRun();
-      }
-    });
-    network.onConnectionChange(() => reconciler.scheduleRun());
-    reconciler.scheduleRun();
+    this.scheduler.startListening();
+    this.scheduler.scheduleRun();
   }
 
   countActivePasses(placeId: string): number {
@@ -68,12 +68,9 @@ export class PassManager {
     ).length;
   }
 
-  /**
-   * Resolves the id of the uploaded pass. The pass is saved before the upload,
-   * so that the record of a failed or interrupted upload is deleted later.
-   */
+  /** Resolves the id of the pass once the store has confirmed its upload. */
   async createPass(request: PassRequest): Promise<string> {
-    const { services, vault, reconciler } = this;
+    const { services, vault } = this;
     if (!(await services.network.isConnected())) {
       throw new PassRequestError('offline');
     }
@@ -85,23 +82,18 @@ export class PassManager {
       request,
     );
 
-    reconciler.uploadingPassIds.add(draft.id);
     try {
-      vault.commitChanges({ saved: [draft] });
-      await store.put(draft.recordName, blob);
-      await waitUntilUnlocked(vault);
-      updateGuestPass(vault, draft.id, { storeState: 'stored' });
+      await this.reconciler.uploadPass(store, draft, blob);
       return draft.id;
     } finally {
-      reconciler.uploadingPassIds.delete(draft.id);
-      reconciler.scheduleRun();
+      this.scheduler.scheduleRun();
     }
   }
 
   /** Durably queues the deletion of a pass's record, or throws. */
   revokePass(passId: string): void {
     updateGuestPass(this.vault, passId, { revoked: true });
-    this.reconciler.scheduleRun();
+    this.scheduler.scheduleRun();
   }
 
   /**
@@ -110,6 +102,6 @@ export class PassManager {
    */
   async revokeAllPasses(): Promise<void> {
     await this.namespaces.revokeActiveNamespaces();
-    this.reconciler.scheduleRun();
+    this.scheduler.scheduleRun();
   }
 }

@@ -69,14 +69,27 @@ export class PassNamespaces {
     }));
   }
 
-  /** Deletes every record of a revoked namespace, then its entry and token. */
-  async deleteNamespace(namespace: string): Promise<void> {
+  /** Deletes the records of `namespace`, except those in `retainedNames`. */
+  async deleteRecords(
+    namespace: string,
+    retainedNames: string[],
+  ): Promise<'deleted' | 'missingToken'> {
     const store = await this.openStore(namespace);
     if (store === null) {
-      return;
+      return 'missingToken';
     }
     for (const { recordName } of await store.list(null)) {
-      await store.delete(recordName);
+      if (!retainedNames.includes(recordName)) {
+        await store.delete(recordName);
+      }
+    }
+    return 'deleted';
+  }
+
+  /** Deletes every record of a revoked namespace, then its entry and token. */
+  async deleteNamespace(namespace: string): Promise<void> {
+    if ((await this.deleteRecords(namespace, [])) === 'missingToken') {
+      return;
     }
     await this.updateLists(({ active, revoked }) => ({
       active,

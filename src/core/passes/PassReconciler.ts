@@ -1,18 +1,19 @@
-import { SECOND_MS } from '../../constants/durations';
-import { RemoteStoreError } from '../../services/RemoteStore';
+import type { GuestPass } from '../../models/guestPass';
+import type { RecordDraft } from '../../models/record';
+import { RemoteStoreError, type RemoteStore } from '../../services/RemoteStore';
 import type { Services } from '../../services/Services';
-import type { Unsubscribe } from '../../services/Unsubscribe';
 import { TaskQueue } from '../events/TaskQueue';
 import type { Vault } from '../vault/Vault';
+import { waitUntilUnlocked } from '../vault/waitUntilUnlocked';
 import {
   deleteEndedPasses,
   holdsDeletedRecord,
   markPassesRevoked,
+  updateGuestPass,
 } from './localPasses';
 import { getNamespace, type PassNamespaces } from './PassNamespaces';
 import { reconcilePass } from './reconcilePass';
-
-const RETRY_DELAY_MS = 30 * SECOND_MS;
+import { revokeDamagedPasses } from './revokeDamagedPasses';
 
 /**
  * Runs every task unless the store is unreachable, so that one refusal does not
@@ -41,38 +42,42 @@ async function runStoreTasks(tasks: (() => Promise<void>)[]): Promise<void> {
  */
 export class PassReconciler {
   /** Unconfirmed passes that a run must not delete. */
-  readonly uploadingPassIds = new Set<string>();
+  private readonly uploadingPassIds = new Set<string>();
+  /** Uploads and deletions share it, so that no upload follows its deletion. */
   private readonly storeQueue = new TaskQueue();
-  private cancelTimer: Unsubscribe | null = null;
 
   constructor(
     private readonly services: Pick<
       Services,
-      | 'appLifecycle'
-      | 'clock'
-      | 'createRemoteStore'
-      | 'cryptography'
-      | 'network'
+      'clock' | 'createRemoteStore' | 'cryptography' | 'network'
     >,
     private readonly vault: Vault,
     private readonly namespaces: PassNamespaces,
   ) {}
 
-  scheduleRun(delayMs: number = 0): void {
-    this.cancelTimer?.();
-    this.cancelTimer = this.services.clock.startTimer(delayMs, () => {
-      this.cancelTimer = null;
-      Promise.all([
-        this.updateVault(),
-        this.storeQueue.runTask(() => this.updateStore()),
-      ]).catch(() => this.scheduleRetry());
-    });
+  /** Saves the pass first, so that a later run deletes an unconfirmed upload. */
+  async uploadPass(
+    store: RemoteStore,
+    draft: RecordDraft<GuestPass>,
+    blob: Uint8Array,
+  ): Promise<void> {
+    const { vault } = this;
+    this.uploadingPassIds.add(draft.id);
+    try {
+      vault.commitChanges({ saved: [draft] });
+      await this.storeQueue.runTask(() => store.put(draft.recordName, blob));
+      await waitUntilUnlocked(vault);
+      updateGuestPass(vault, draft.id, { storeState: 'stored' });
+    } finally {
+      this.uploadingPassIds.delete(draft.id);
+    }
   }
 
-  private scheduleRetry(): void {
-    if (this.cancelTimer === null) {
-      this.scheduleRun(RETRY_DELAY_MS);
-    }
+  async reconcilePasses(): Promise<void> {
+    await Promise.all([
+      this.updateVault(),
+      this.storeQueue.runTask(() => this.updateStore()),
+    ]);
   }
 
   /** Runs outside `storeQueue`, so that a slow request does not delay it. */
@@ -85,10 +90,6 @@ export class PassReconciler {
 
   private async updateStore(): Promise<void> {
     const { services, vault, namespaces } = this;
-    // An arrival launches the app in the background and must make no request.
-    if (services.appLifecycle.getState() !== 'active') {
-      return;
-    }
     const passIds = vault
       .listRecords('guestPass')
       .map(pass => pass.id)
@@ -109,6 +110,7 @@ export class PassReconciler {
           passId => () =>
             reconcilePass({ services, vault, namespaces }, passId),
         ),
+        () => revokeDamagedPasses(vault, namespaces),
       ]);
     }
   }

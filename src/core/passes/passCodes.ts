@@ -1,8 +1,6 @@
-import { hex } from '@scure/base';
-
 import type { Code, CodeSummary } from '../../models/code';
 import type { Cryptography } from '../../services/Cryptography';
-import { encodeUtf8 } from '../encoding/utf8';
+import { computeJsonHash } from '../encoding/computeJsonHash';
 import type { Vault } from '../vault/Vault';
 
 export function listLiveCodes(vault: Vault, codeIds: string[]): Code[] {
@@ -15,8 +13,8 @@ export function hashCodeValues(
   cryptography: Cryptography,
   codes: Code[],
 ): string {
-  const values = JSON.stringify(codes.map(code => code.value));
-  return hex.encode(cryptography.computeSha256(encodeUtf8(values)));
+  const values = codes.map(code => code.value);
+  return computeJsonHash(cryptography, values);
 }
 
 /** A pass ends no later than the first of its codes. Times are epoch milliseconds. */

@@ -6,9 +6,14 @@ import {
   type PassPayload,
 } from '../../models/guestPass';
 import type { Cryptography } from '../../services/Cryptography';
+import { computePaddedByteCount } from '../encoding/computePaddedByteCount';
+import { encodeUtf8 } from '../encoding/utf8';
 import { BlobCipher } from '../vault/BlobCipher';
 
 export const MAX_PASS_BYTE_COUNT = 64_000;
+
+/** A space, which a JSON parser ignores. */
+const PADDING_BYTE = 0x20;
 
 function createCipher(cryptography: Cryptography, link: PassLink): BlobCipher {
   return new BlobCipher(cryptography, base64urlnopad.decode(link.passKey));
@@ -19,7 +24,10 @@ export function encryptPassPayload(
   link: PassLink,
   payload: PassPayload,
 ): Uint8Array {
-  return createCipher(cryptography, link).encryptJson(payload, link.recordName);
+  const json = encodeUtf8(JSON.stringify(payload));
+  const bytes = new Uint8Array(computePaddedByteCount(json.length));
+  bytes.fill(PADDING_BYTE).set(json);
+  return createCipher(cryptography, link).encryptBytes(bytes, link.recordName);
 }
 
 /** Returns null for a blob that is oversized, unauthentic or not a payload. */

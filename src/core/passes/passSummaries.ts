@@ -34,7 +34,11 @@ export function listGuestPassSummaries(
 ): GuestPassSummary[] {
   function hasOldCode({ codeIds, codeValuesHash }: GuestPass): boolean {
     const codes = listLiveCodes(vault, codeIds);
-    return hashCodeValues(cryptography, codes) !== codeValuesHash;
+    return (
+      codeValuesHash !== null &&
+      codes.length === codeIds.length &&
+      hashCodeValues(cryptography, codes) !== codeValuesHash
+    );
   }
 
   return vault

@@ -77,14 +77,13 @@ export async function reconcilePass(
   if (pass === undefined || pass.storeState === 'deleted') {
     return;
   }
-  if (getGuestPassStatus(pass, services.clock.getTime()) !== 'active') {
-    await endPass(context, pass);
-    return;
-  }
+  const now = services.clock.getTime();
   const expiryTime = Date.parse(pass.expiresAt);
   const codes = listLiveCodes(vault, pass.codeIds);
   const clampedTime = clampExpiryTime(expiryTime, codes);
-  if (clampedTime < expiryTime) {
+  if (getGuestPassStatus(pass, now) !== 'active' || clampedTime <= now) {
+    await endPass(context, pass);
+  } else if (clampedTime < expiryTime) {
     await shortenPass(context, pass, new Date(clampedTime).toISOString());
   }
 }

@@ -6,7 +6,6 @@ import { TEST_REMINDER_ID } from './buildReminder';
 import { isEligible } from './eligibility';
 import { inferCrossings } from './inferCrossings';
 import { areRegionsEqual, buildRegion } from './regions';
-import type { ReminderHistory } from './ReminderHistory';
 import type { ReminderNotifier } from './ReminderNotifier';
 import { selectNearestRegions, selectRegisteredRegions } from './selectRegions';
 import { updateRegions } from './updateRegions';
@@ -26,7 +25,6 @@ export class RegionMonitor {
       'clock' | 'geofencing' | 'notifications'
     >,
     private readonly backgroundIndex: BackgroundIndex,
-    private readonly history: ReminderHistory,
     private readonly notifier: ReminderNotifier,
   ) {}
 
@@ -38,10 +36,6 @@ export class RegionMonitor {
     position: Coordinates | null,
   ): Promise<'monitoring' | 'stopped'> {
     const entries = await this.backgroundIndex.listEntries();
-    // A launch or a change is always applied without a position first.
-    if (position === null) {
-      this.history.deleteOrphanedEntries();
-    }
     if (entries.length === 0) {
       await this.stopMonitoring();
       return 'stopped';

@@ -1,4 +1,5 @@
 import type { LocationFix } from '../../models/coordinates';
+import type { VaultRecord } from '../../models/record';
 import type { GeofencingEvent } from '../../services/Geofencing';
 import type { Services } from '../../services/Services';
 import type { CoreState } from '../CoreState';
@@ -23,7 +24,11 @@ export type ReminderServices = Pick<
 /** `stopped`: no place has a pin. `failed`: the regions may be out of date. */
 type MonitoringStatus = 'pending' | 'monitoring' | 'stopped' | 'failed';
 
-/** Keeps regions and notifications in step with the places and the position. */
+function removesPin(record: VaultRecord): boolean {
+  return record.type === 'place' && (record.isDeleted || record.lat === null);
+}
+
+/** Keeps regions and notifications consistent with the places and the position. */
 export class ReminderEngine {
   readonly history: ReminderHistory;
   /** Set after every update of the regions, even to an equal value. */
@@ -40,11 +45,14 @@ export class ReminderEngine {
     private readonly services: ReminderServices,
     private readonly state: CoreState,
   ) {
-    const { backgroundIndex: index, backgroundKey } = state;
-    const history = new ReminderHistory(services.database, backgroundKey);
-    this.history = history;
-    this.notifier = new ReminderNotifier(services, index, history);
-    this.monitor = new RegionMonitor(services, index, history, this.notifier);
+    const { backgroundIndex, backgroundKey } = state;
+    this.history = new ReminderHistory(services.database, backgroundKey);
+    this.notifier = new ReminderNotifier(
+      services,
+      backgroundIndex,
+      this.history,
+    );
+    this.monitor = new RegionMonitor(services, backgroundIndex, this.notifier);
   }
 
   startListening(): void {
@@ -76,6 +84,14 @@ export class ReminderEngine {
   }
 
   private handleVaultEvent(event: VaultEvent): void {
+    // An unlock repeats a deletion that failed or was interrupted.
+    if (
+      event.type === 'unlocked' ||
+      (event.type === 'committed' && event.records.some(removesPin))
+    ) {
+      this.queueTask(() => this.history.deleteOrphanedEntries());
+    }
+
     if (event.type === 'unlocked') {
       this.refreshRegions();
     } else if (event.type === 'cleared') {

@@ -53,15 +53,11 @@ export class ReminderHistory {
   }
 
   /** Deletes the rows of places that are no longer in the background index. */
-  deleteOrphanedEntries(): void {
-    try {
-      this.database.execute(
-        `DELETE FROM reminder_history
-          WHERE place_id NOT IN (SELECT place_id FROM background_index)`,
-      );
-    } catch {
-      // A full disk must not stop reminders. The next refresh retries.
-    }
+  async deleteOrphanedEntries(): Promise<void> {
+    this.database.execute(
+      `DELETE FROM reminder_history
+        WHERE place_id NOT IN (SELECT place_id FROM background_index)`,
+    );
   }
 
   /** A row of a replaced key reads as empty, and the next update replaces it. */

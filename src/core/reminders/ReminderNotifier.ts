@@ -1,6 +1,6 @@
 import type { GeofencingEvent } from '../../services/Geofencing';
 import type { Services } from '../../services/Services';
-import type { Unsubscribe } from '../../services/Unsubscribe';
+import { RestartableTimer } from '../events/RestartableTimer';
 import type { BackgroundIndex } from '../vault/BackgroundIndex';
 import { isBoundaryId } from './boundaries';
 import { buildReminder, REMINDER_TIMEOUT_MS } from './buildReminder';
@@ -12,7 +12,7 @@ export type Crossing = Extract<GeofencingEvent, { regionId: string }>;
 
 /** Posts and removes each place's one notification, which has the place's id. */
 export class ReminderNotifier {
-  private cancelTimeoutTimer: Unsubscribe | null = null;
+  private readonly timeoutTimer: RestartableTimer;
 
   constructor(
     private readonly services: Pick<
@@ -21,7 +21,11 @@ export class ReminderNotifier {
     >,
     private readonly backgroundIndex: BackgroundIndex,
     private readonly history: ReminderHistory,
-  ) {}
+  ) {
+    this.timeoutTimer = new RestartableTimer(services.clock, () =>
+      this.removeTimedOutReminders().catch(() => undefined),
+    );
+  }
 
   async handleCrossing({ type, regionId }: Crossing): Promise<void> {
     if (isBoundaryId(regionId)) {
@@ -55,11 +59,8 @@ export class ReminderNotifier {
       }
     }
 
-    this.cancelTimeoutTimer?.();
     if (nextTimeoutMs !== Infinity) {
-      this.cancelTimeoutTimer = clock.startTimer(nextTimeoutMs, () =>
-        this.removeTimedOutReminders().catch(() => undefined),
-      );
+      this.timeoutTimer.restartTimer(nextTimeoutMs);
     }
   }
 

@@ -4,7 +4,7 @@ import { compareNames } from '../places/sortPlaces';
 import { getIneligibilityReason } from './eligibility';
 
 /** In list order. `distant`: nearer places fill every region. */
-const WATCH_STATUSES = [
+const REGION_STATUSES = [
   'unregistered',
   'registered',
   'off',
@@ -14,14 +14,14 @@ const WATCH_STATUSES = [
   'distant',
 ] as const;
 
-export type WatchStatus = (typeof WATCH_STATUSES)[number];
+export type RegionStatus = (typeof REGION_STATUSES)[number];
 
 export interface PlaceStatus {
   place: PlaceSummary;
-  status: WatchStatus;
+  status: RegionStatus;
 }
 
-function getRegionStatus(placeId: string, regionIds: string[]): WatchStatus {
+function getRegionStatus(placeId: string, regionIds: string[]): RegionStatus {
   if (regionIds.includes(placeId)) {
     return 'registered';
   }
@@ -30,8 +30,8 @@ function getRegionStatus(placeId: string, regionIds: string[]): WatchStatus {
 
 function compareStatuses(first: PlaceStatus, second: PlaceStatus): number {
   return (
-    WATCH_STATUSES.indexOf(first.status) -
-      WATCH_STATUSES.indexOf(second.status) ||
+    REGION_STATUSES.indexOf(first.status) -
+      REGION_STATUSES.indexOf(second.status) ||
     compareNames(first.place.name, second.place.name)
   );
 }

@@ -1,10 +1,10 @@
 import type { Services } from '../../services/Services';
 import type { CoreState } from '../CoreState';
+import { RunScheduler, type SchedulerServices } from '../events/RunScheduler';
 import { ValueStore } from '../events/ValueStore';
 import type { VaultEvent } from '../vault/Vault';
 import type { RevisionKey } from './remoteId';
 import { SyncQueue } from './SyncQueue';
-import { SyncScheduler, type SchedulerServices } from './SyncScheduler';
 import { SyncSession, type SessionServices } from './SyncSession';
 import {
   IDLE_ACTIVITY,
@@ -18,13 +18,13 @@ const CHANGE_DELAY_MS = 300;
 
 type EngineServices = SchedulerServices &
   SessionServices &
-  Pick<Services, 'keyValueStorage'>;
+  Pick<Services, 'keyValueStorage' | 'pushGateway'>;
 
 /** Syncs places, codes and photos while the vault is unlocked and sync is on. */
 export class SyncEngine {
   readonly activity = new ValueStore<SyncActivity>(IDLE_ACTIVITY);
   readonly queue: SyncQueue;
-  private readonly scheduler: SyncScheduler;
+  private readonly scheduler: RunScheduler;
   private session: SyncSession | null = null;
   private isEnabled = false;
 
@@ -33,12 +33,16 @@ export class SyncEngine {
     private readonly state: Pick<CoreState, 'settings' | 'vault'>,
   ) {
     this.queue = new SyncQueue(services.keyValueStorage);
-    this.scheduler = new SyncScheduler(services, () => this.runSync());
+    this.scheduler = new RunScheduler(services, () => this.runSync());
   }
 
   startListening(): void {
-    this.state.settings.subscribe(() => this.applySettings());
-    this.state.vault.subscribe(event => this.handleVaultEvent(event));
+    const { settings, vault } = this.state;
+    settings.subscribe(() => this.applySettings());
+    vault.subscribe(event => this.handleVaultEvent(event));
+    vault.onPhotoReadFailure(photoId => this.schedulePhotoRepair(photoId));
+    this.services.pushGateway?.onMessage(() => this.scheduler.scheduleRun());
+    this.scheduler.startListening();
     this.applySettings();
   }
 
@@ -54,11 +58,13 @@ export class SyncEngine {
   restartSession(): void {
     this.session?.cancelRuns();
     this.session = null;
-    this.scheduler.stopScheduling();
+    this.scheduler.resetBackoff();
     this.activity.setValue(IDLE_ACTIVITY);
     if (this.isEnabled && this.state.vault.isUnlocked()) {
       this.session = new SyncSession(this.services, this.state.vault);
-      this.scheduler.startScheduling();
+      // A message only makes a run start sooner, so sync works without any.
+      this.services.pushGateway?.register().catch(() => undefined);
+      this.scheduler.scheduleRun();
     }
   }
 
@@ -89,6 +95,14 @@ export class SyncEngine {
     } else if (event.source === 'user' && event.placeIds.length > 0) {
       this.queue.addIds(event.placeIds);
       this.scheduler.scheduleRun(CHANGE_DELAY_MS);
+    }
+  }
+
+  private schedulePhotoRepair(photoId: string): void {
+    const photo = this.state.vault.getRecord('photo', photoId);
+    // A run reads the photos that it uploads, so a repeat must not start a run.
+    if (photo && this.session?.planner.markAsDamaged(photo)) {
+      this.scheduler.scheduleRun();
     }
   }
 

@@ -15,13 +15,25 @@ export class SyncPlanner {
    * Without it, each edit would download the revision that it replaced.
    */
   private readonly mergedIds = new Set<string>();
+  /** The remote ids of the photos whose local bytes need a new download. */
+  private readonly damagedIds = new Set<string>();
 
   constructor(private readonly vault: Vault) {}
 
   markAsMerged(revisions: RevisionKey[]): void {
     for (const revision of revisions) {
-      this.mergedIds.add(formatRemoteId(revision));
+      const remoteId = formatRemoteId(revision);
+      this.mergedIds.add(remoteId);
+      this.damagedIds.delete(remoteId);
     }
+  }
+
+  /** Returns false when `revision` is already marked. */
+  markAsDamaged(revision: RevisionKey): boolean {
+    const remoteId = formatRemoteId(revision);
+    const isNew = !this.damagedIds.has(remoteId);
+    this.damagedIds.add(remoteId);
+    return isNew;
   }
 
   planTransfers({ revisions, repairIds }: SyncListing): SyncPlan {
@@ -38,7 +50,7 @@ export class SyncPlanner {
 
     const unmerged: RevisionKey[] = [];
     revisions.forEach((revision, remoteId) => {
-      if (!this.mergedIds.has(remoteId)) {
+      if (!this.mergedIds.has(remoteId) || this.damagedIds.has(remoteId)) {
         unmerged.push(revision);
       }
     });

@@ -1,5 +1,6 @@
 import type { PhotoData } from '../../models/photo';
 import type { VaultRecord } from '../../models/record';
+import { readPhotoData } from '../vault/readPhotoData';
 import type { Vault } from '../vault/Vault';
 import { isLivePhoto, type SyncPayload } from './syncPayload';
 
@@ -14,13 +15,8 @@ export function readPayload(
   if (!isLivePhoto(record)) {
     return { record };
   }
-  try {
-    const thumbnail = vault.readPhotoBytes(record.id, 'thumbnail');
-    const image = vault.readPhotoBytes(record.id, 'image');
-    return { record, photoData: { thumbnail, image } };
-  } catch {
-    return 'damaged';
-  }
+  const photoData = readPhotoData(vault, record.id);
+  return photoData === null ? 'damaged' : { record, photoData };
 }
 
 /** Applies the payloads that are newer than the vault's, in one transaction. */

@@ -44,8 +44,11 @@ export class Vault {
   private records = new RecordSet();
   private damagedKeys: RecordKey[] = [];
   private readonly events = new Emitter<VaultEvent>();
+  private readonly photoReadFailures = new Emitter<string>();
 
   readonly subscribe = this.events.subscribe;
+  /** Reports the photo id each time that `readPhotoBytes` finds no valid data. */
+  readonly onPhotoReadFailure = this.photoReadFailures.subscribe;
 
   constructor(
     private readonly services: Pick<Services, 'clock' | 'database'>,
@@ -119,14 +122,24 @@ export class Vault {
       .sort(compareByCreation);
   }
 
-  /** Counts the rows that failed authentication and have not been replaced. */
+  /** Lists the rows that failed authentication and have not been replaced. */
+  listDamagedKeys(): RecordKey[] {
+    return this.damagedKeys.filter(key => !this.getRevision(key));
+  }
+
   countDamagedRecords(): number {
-    return this.damagedKeys.filter(key => !this.getRevision(key)).length;
+    return this.listDamagedKeys().length;
   }
 
   /** Throws when the data is missing or fails authentication. */
   readPhotoBytes(photoId: string, variant: PhotoVariant): Uint8Array {
-    return this.requireStorage().readPhotoBytes(photoId, variant);
+    const storage = this.requireStorage();
+    try {
+      return storage.readPhotoBytes(photoId, variant);
+    } catch (error) {
+      this.photoReadFailures.emit(photoId);
+      throw error;
+    }
   }
 
   /** Writes records and their index rows in one transaction, or throws. */

@@ -13,14 +13,17 @@ export interface VaultChanges {
   saved?: RecordDraft[];
   /** Local deletes. Each becomes a tombstone. */
   deleted?: RecordKey[];
-  /** By photo id; required for each photo that the vault does not hold. */
+  /**
+   * By photo id; required for each photo that the vault does not hold. For a
+   * merged photo that it does hold, the data repairs the stored bytes.
+   */
   photoData?: ReadonlyMap<string, PhotoData>;
 }
 
 /** Computes the revisions that `changes` writes over `current` at time `now`. */
 export function resolveChanges(
   current: RecordSet,
-  { merged = [], saved = [], deleted = [] }: VaultChanges,
+  { merged = [], saved = [], deleted = [], photoData }: VaultChanges,
   now: number,
 ): RecordSet {
   const pending = new RecordSet();
@@ -41,8 +44,11 @@ export function resolveChanges(
   }
 
   for (const record of merged) {
-    if (isNewerRevision(record, getLatestRecord(record))) {
+    const latest = getLatestRecord(record);
+    if (isNewerRevision(record, latest)) {
       pending.setRecord(record);
+    } else if (latest?.isDeleted === false && photoData?.has(record.id)) {
+      pending.setRecord(latest);
     }
   }
   for (const draft of saved) {

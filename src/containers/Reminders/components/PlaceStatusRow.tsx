@@ -7,12 +7,12 @@ import { ListRow } from '../../../components/ListRow';
 import type { Tone } from '../../../components/tones';
 import type {
   PlaceStatus,
-  WatchStatus,
+  RegionStatus,
 } from '../../../core/reminders/listPlaceStatuses';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 
-const STATUS_TONES: Partial<Record<WatchStatus, Tone>> = {
+const STATUS_TONES: Partial<Record<RegionStatus, Tone>> = {
   registered: 'success',
   unregistered: 'warning',
   expired: 'danger',

@@ -125,6 +125,19 @@ describe('restoreBackup', () => {
     expect(runtime.vault.countDamagedRecords()).toBe(0);
   });
 
+  it('repairs the bytes of a damaged photo without a new revision', async () => {
+    const { phone, runtime, vault, backup } = await createBackedUpPhone();
+    const [photo] = vault.listRecords('photo');
+    phone.database.execute(
+      "UPDATE photo_data SET blob = x'00' WHERE variant = 'image'",
+    );
+
+    restoreDefaultItems(runtime, backup);
+
+    expect(vault.readPhotoBytes(photo.id, 'image')).toEqual(JPEG);
+    expect(vault.listRecords('photo')).toEqual([photo]);
+  });
+
   it('exceeds the free limit in an empty vault', async () => {
     const { backup } = await createBackedUpPhone(
       buildPlace({ codes: FOUR_CODES }),

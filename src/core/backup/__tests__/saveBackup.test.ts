@@ -146,6 +146,35 @@ describe('saveBackup', () => {
     });
   });
 
+  it('omits a photo that a sync added to a deleted place', async () => {
+    const phone = await createUnlockedPhone({
+      places: [buildPlace({ codes: [], photos: [JPEG] })],
+    });
+    const { vault } = getRuntime(phone);
+    vault.commitChanges({ deleted: vault.listRecords('place') });
+
+    expect(await savePhoneBackup(phone)).toEqual({
+      counts: { place: 0, code: 0, photo: 0 },
+      omittedCount: 0,
+    });
+  });
+
+  it.each([
+    { type: 'code', omittedCount: 1 },
+    { type: 'receivedPass', omittedCount: 0 },
+  ])(
+    'reports omittedCount=$omittedCount for a damaged $type',
+    async ({ type, omittedCount }) => {
+      const phone = await createUnlockedPhone();
+      phone.database.execute("INSERT INTO records VALUES (?, 'id', x'00')", [
+        type,
+      ]);
+      await relaunchAndUnlock(phone);
+
+      expect(await savePhoneBackup(phone)).toMatchObject({ omittedCount });
+    },
+  );
+
   it('omits and counts a record that a restore would reject', async () => {
     const phone = await createUnlockedPhone({
       places: [buildPlace({ radiusM: 5 })],

@@ -1,6 +1,7 @@
 import {
   getRuntime,
   relaunchAndUnlock,
+  type TestPhone,
 } from '../../../../test/support/createTestPhone';
 import {
   createOwnerPhone,
@@ -11,7 +12,10 @@ import {
 } from '../../../../test/support/guestPasses';
 import { countRequests } from '../../../../test/support/interceptRequests';
 import { runPendingTasks } from '../../../../test/support/runPendingTasks';
-import { findStoredRecord } from '../../../../test/support/storedRecords';
+import {
+  findStoredRecord,
+  listStoredRecords,
+} from '../../../../test/support/storedRecords';
 import { deletePlace } from '../../places/deletePlace';
 import { decryptPassPayload } from '../passPayload';
 
@@ -83,6 +87,16 @@ it('shortens a pass to an earlier code expiry and keeps its code value', async (
   expect(listPasses(owner)).toMatchObject([{ expiresAt }]);
 });
 
+it('deletes the record of a pass when its code is set to have expired', async () => {
+  const { owner } = await createOwnerWithPass();
+
+  editCode(owner, 'door', { expiresAt: '2027-01-08T09:00:00.000Z' });
+  await runPendingTasks();
+
+  expect(listStoredRecords(owner.cloud)).toHaveLength(0);
+  expect(listPasses(owner)).toMatchObject([{ status: 'expired' }]);
+});
+
 it('makes no request at unlock when every pass is current', async () => {
   const { owner } = await createOwnerWithPass();
   const requestCounts = countRequests(owner);
@@ -91,4 +105,47 @@ it('makes no request at unlock when every pass is current', async () => {
   await runPendingTasks();
 
   expect(requestCounts).toEqual({ list: 0, get: 0, put: 0, delete: 0 });
+});
+
+describe('a record that fails authentication', () => {
+  async function damageRecord(phone: TestPhone, id: string) {
+    phone.database.execute("UPDATE records SET blob = x'00' WHERE id = ?", [
+      id,
+    ]);
+    await relaunchAndUnlock(phone);
+    await runPendingTasks();
+  }
+
+  it('is not an edit or a delete when it is the code of a pass', async () => {
+    const { owner } = await createOwnerWithPass();
+
+    await damageRecord(owner, 'door');
+
+    expect(listPasses(owner)).toMatchObject([
+      { status: 'active', hasOldCode: false },
+    ]);
+  });
+
+  it('is revoked alone when it is a pass', async () => {
+    const { owner, pass } = await createOwnerWithPass();
+    const intactPass = await createPass(owner);
+
+    await damageRecord(owner, pass.id);
+
+    expect(listStoredRecords(owner.cloud).map(([key]) => key)).toEqual([
+      `records/${intactPass.recordName}`,
+    ]);
+  });
+
+  it('is reported until the revocation of its pass is confirmed', async () => {
+    const { owner, pass } = await createOwnerWithPass();
+    owner.network.isOnline.setValue(false);
+    await damageRecord(owner, pass.id);
+    expect(getRuntime(owner).vault.listDamagedKeys()).toHaveLength(1);
+
+    owner.network.isOnline.setValue(true);
+    await runPendingTasks();
+
+    expect(getRuntime(owner).vault.listDamagedKeys()).toHaveLength(0);
+  });
 });

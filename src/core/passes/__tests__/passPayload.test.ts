@@ -25,6 +25,12 @@ it('decrypts what it encrypted', () => {
   expect(decryptPassPayload(nodeCryptography, LINK, BLOB)).toEqual(PAYLOAD);
 });
 
+it.each(['1', '1'.repeat(64)])('hides the length of the code %s', value => {
+  const payload = { ...PAYLOAD, codes: [{ label: '', value }] };
+
+  expect(encryptPassPayload(nodeCryptography, LINK, payload)).toHaveLength(542);
+});
+
 it.each([
   ['another key', { passKey: 'Q'.repeat(43) }],
   ['a key that is not base64url', { passKey: 'B'.repeat(43) }],

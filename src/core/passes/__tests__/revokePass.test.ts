@@ -5,6 +5,7 @@ import {
   type TestPhone,
 } from '../../../../test/support/createTestPhone';
 import {
+  createOwnerPhone,
   createOwnerWithPass,
   createPass,
   listPasses,
@@ -12,6 +13,7 @@ import {
 } from '../../../../test/support/guestPasses';
 import {
   countRequests,
+  delayRequests,
   failRequests,
 } from '../../../../test/support/interceptRequests';
 import { runPendingTasks } from '../../../../test/support/runPendingTasks';
@@ -153,6 +155,23 @@ describe('revoking all passes', () => {
     await runPendingTasks();
 
     expect(requestCounts).toMatchObject({ list: 1, delete: 1 });
+  });
+
+  it('deletes a record whose upload was in flight', async () => {
+    const owner = await createOwnerPhone();
+    const releaseUpload = delayRequests(
+      owner,
+      ({ method }) => method === 'put',
+    );
+    createPass(owner);
+    await runPendingTasks();
+
+    await deleteAllData(getRuntime(owner), 'thisPhone');
+    await runPendingTasks();
+    releaseUpload();
+    await runPendingTasks();
+
+    expect(listStoredRecords(owner.cloud)).toHaveLength(0);
   });
 
   it('marks the passes revoked when the erase does not follow', async () => {

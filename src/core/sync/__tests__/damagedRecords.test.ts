@@ -3,6 +3,7 @@ import {
   getRuntime,
   relaunchAndUnlock,
 } from '../../../../test/support/createTestPhone';
+import { countRequests } from '../../../../test/support/interceptRequests';
 import {
   findStoredRecord,
   listStoredRecords,
@@ -99,4 +100,51 @@ it('reports a photo whose local bytes are damaged and uploads the rest', async (
 
   expect(result).toMatchObject({ report: { damagedPhotoCount: 1 } });
   expect(getRuntime(phoneB).vault.listRecords('photo')).toEqual([intactPhoto]);
+});
+
+describe('a synced photo whose local bytes fail to read', () => {
+  const JPEG = Uint8Array.of(255, 216, 255, 217);
+
+  async function readDamagedPhoto() {
+    const phone = await createSyncedPhone({
+      places: [{ ...GYM, photos: [JPEG] }],
+    });
+    const { vault } = getRuntime(phone);
+    const [photo] = vault.listRecords('photo');
+    phone.database.execute("UPDATE photo_data SET blob = x'00'");
+    expect(() => vault.readPhotoBytes(photo.id, 'image')).toThrow(
+      'Invalid blob',
+    );
+    return { phone, vault, photo };
+  }
+
+  it('is repaired from the store without a new revision', async () => {
+    const { vault, photo } = await readDamagedPhoto();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(vault.readPhotoBytes(photo.id, 'image')).toEqual(JPEG);
+    expect(vault.listRecords('photo')).toEqual([photo]);
+  });
+
+  it('is downloaded only once', async () => {
+    const { phone } = await readDamagedPhoto();
+    const requestCounts = countRequests(phone);
+
+    await syncPhones(phone, phone);
+
+    expect(requestCounts).toEqual({ list: 2, get: 1, put: 0, delete: 0 });
+  });
+
+  it('causes one run when the store has lost its copy', async () => {
+    const { phone } = await readDamagedPhoto();
+    listStoredRecords(phone.cloud).forEach(([key]) =>
+      phone.cloud.values.delete(key),
+    );
+    const requestCounts = countRequests(phone);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(requestCounts.list).toBe(1);
+  });
 });

@@ -35,7 +35,7 @@ async function startPausedDownload() {
     releaseRequests();
     return result;
   }
-  return { runtime: getRuntime(phone), requestCounts, resumeRun };
+  return { phone, runtime: getRuntime(phone), requestCounts, resumeRun };
 }
 
 describe('a paused run', () => {
@@ -53,6 +53,31 @@ describe('a paused run', () => {
 
     expect(await resumeRun()).toEqual({ outcome: 'cancelled' });
     expect(requestCounts).toEqual({ list: 1, get: 6, put: 0, delete: 0 });
+  });
+
+  it('finishes during the first 30 seconds in the background', async () => {
+    const { phone, resumeRun } = await startPausedDownload();
+
+    phone.appLifecycle.moveToBackground();
+    phone.clock.skipTime(29_000);
+
+    expect(await resumeRun()).toMatchObject({ outcome: 'finished' });
+  });
+
+  it('sends no request when an arrival wakes the app later, until it is opened', async () => {
+    const { phone, runtime, requestCounts, resumeRun } =
+      await startPausedDownload();
+    phone.appLifecycle.moveToBackground();
+    phone.clock.skipTime(30_000);
+
+    resumeRun();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(requestCounts).toEqual({ list: 1, get: 6, put: 0, delete: 0 });
+
+    phone.appLifecycle.moveToForeground();
+    await runtime.vaultLock.unlockVault();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(runtime.vault.listRecords('place')).toHaveLength(10);
   });
 
   it('writes nothing after sync is turned off', async () => {
