@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
 
 import type { ParseResult } from '../../models/importEntry';
-import { findHeader, type CsvHeader } from './csv/findHeader';
 import {
-  listInvalidColumns,
-  parseRow,
-  removeInvalidFields,
-} from './csv/parseRow';
-import { composeAccents } from './normalizeCharacters';
+  findHeader,
+  findMissingColumn,
+  type CsvHeader,
+} from './csv/findHeader';
+import { resolveRow } from './csv/resolveRow';
+import { composeAccents, hasLetterOrDigit } from './normalizeCharacters';
 import {
   buildErrorResult,
   isTextTooLarge,
@@ -18,49 +18,22 @@ import {
 /** Tells a data row that was sorted above the header from a title or a year. */
 const KEYPAD_CELL = /^(?!20\d\d$)[A-Z#*]?\d[\dA-Z#*]{2,6}$/;
 
-function resolveRow(cells: string[], header: CsvHeader): ParseResult {
-  const text = cells.filter(Boolean).join(', ');
-  const entry = parseRow(cells, header);
-  const invalidColumns = listInvalidColumns(entry);
-  const candidate = removeInvalidFields(entry, invalidColumns);
-  // An unquoted delimiter in a cell shifts the later cells past the header.
-  const isShifted = cells.slice(header.titles.length).some(Boolean);
-  const extraCandidates = cells.flatMap((value, index) =>
-    value !== '' &&
-    (header.extraCodeIndexes.has(index) ||
-      (isShifted && index > header.columnIndexes.code))
-      ? [{ ...candidate, label: isShifted ? '' : header.titles[index], value }]
-      : [],
-  );
-
-  if (invalidColumns.length > 0 || isShifted) {
-    const candidates = [candidate, ...extraCandidates];
-    return {
-      entries: [],
-      ambiguousLines: [{ text, candidates, invalidColumn: invalidColumns[0] }],
-    };
-  }
-  return {
-    entries: [entry],
-    ambiguousLines:
-      extraCandidates.length > 0 ? [{ text, candidates: extraCandidates }] : [],
-  };
-}
-
-/** Drops empty rows, titles above the header, and repeats of the header. */
+/** Drops empty rows, rules, titles above the header and repeated headers. */
 function selectDataRows(rows: string[][], header: CsvHeader): string[][] {
-  const { name, code } = header.columnIndexes;
+  const nameIndex = header.columnIndexes.name;
+  const [codeIndex] = header.codeIndexes;
   return rows
     .map(cells => cells.map(cell => cell.trim()))
     .filter(cells => cells.some(Boolean))
     .filter(
       (cells, index) =>
-        index > header.rowIndex || KEYPAD_CELL.test(cells[code]),
+        index > header.rowIndex || KEYPAD_CELL.test(cells[codeIndex]),
     )
+    .filter(cells => cells.some(hasLetterOrDigit))
     .filter(
       cells =>
-        cells[name] !== header.titles[name] ||
-        cells[code] !== header.titles[code],
+        cells[nameIndex] !== header.titles[nameIndex] ||
+        cells[codeIndex] !== header.titles[codeIndex],
     );
 }
 
@@ -71,10 +44,9 @@ export function parseCsv(text: string): ParseResult {
   }
   const content = composeAccents(text).replace(/\r\n?/g, '\n');
   const header = findHeader(content);
-  for (const column of ['name', 'code'] as const) {
-    if (header.columnIndexes[column] < 0) {
-      return buildErrorResult({ reason: 'missingColumn', column });
-    }
+  const column = findMissingColumn(header);
+  if (column !== null) {
+    return buildErrorResult({ reason: 'missingColumn', column });
   }
 
   const { data, errors } = Papa.parse<string[]>(content, {

@@ -3,45 +3,23 @@ import {
   type ImportEntry,
   type ParseResult,
 } from '../../models/importEntry';
-import {
-  findHeadings,
-  type Heading,
-  type NoteLine,
-} from './notes/findHeadings';
+import { findHeader, findMissingColumn } from './csv/findHeader';
+import { findHeadings } from './notes/findHeadings';
 import {
   listFallbackCandidates,
   splitSpacedValue,
 } from './notes/listCandidates';
-import { parseLine } from './notes/parseLine';
-import { splitLines, type SourceLine } from './notes/splitLines';
+import type { Heading } from './notes/parseHeading';
+import { hasCodes, parseLines, type NoteLine } from './notes/parseLines';
+import { splitLines } from './notes/splitLines';
 import { containsWord, COPULA } from './notes/vocabulary';
+import { parseCsv } from './parseCsv';
 import {
   buildErrorResult,
   isTextTooLarge,
   MAX_IMPORT_ROW_COUNT,
   mergeResults,
 } from './parseResult';
-
-const MAX_CODES_PER_LINE = 12;
-
-/** A code alone on its line continues the text on the line above it. */
-function parseLines(sourceLines: SourceLine[]): NoteLine[] {
-  const lines: NoteLine[] = [];
-  for (const sourceLine of sourceLines) {
-    const line = { ...sourceLine, ...parseLine(sourceLine.text) };
-    const previous = line.isParagraphStart ? undefined : lines.at(-1);
-    if (
-      previous?.entries.length === 0 &&
-      line.entries[0]?.value === line.text
-    ) {
-      const text = `${previous.text.replace(/ ?:$/, '')}: ${line.text}`;
-      lines[lines.length - 1] = { ...previous, text, ...parseLine(text) };
-    } else {
-      lines.push(line);
-    }
-  }
-  return lines;
-}
 
 /** Under a heading the line's own name is a label; a lone label is the name. */
 function resolvePlaceName(
@@ -74,33 +52,39 @@ function resolveLine(
   line: NoteLine,
   heading: Heading | undefined,
 ): ParseResult {
-  const hasCodes = line.entries.length > 0;
-  const ownEntries = hasCodes
+  const ownEntries = hasCodes(line)
     ? line.entries
-    : listFallbackCandidates(line.text);
+    : listFallbackCandidates(line);
   if (ownEntries === null) {
     return { entries: [], ambiguousLines: [] };
   }
-  const entries = ownEntries
-    .slice(0, MAX_CODES_PER_LINE)
-    .map(entry => resolvePlaceName(entry, heading));
+  const entries = ownEntries.map(entry => resolvePlaceName(entry, heading));
   if (
-    hasCodes &&
+    hasCodes(line) &&
     line.isCertain &&
-    entries.length === ownEntries.length &&
     isPlaceCertain(line, heading) &&
     entries.every(isEntryValid)
   ) {
     return { entries, ambiguousLines: [] };
   }
-  const candidates = hasCodes ? entries.flatMap(splitSpacedValue) : entries;
+  const candidates = hasCodes(line)
+    ? entries.flatMap(splitSpacedValue)
+    : entries;
   return { entries: [], ambiguousLines: [{ text: line.text, candidates }] };
+}
+
+function startsWithTableHeader(text: string): boolean {
+  const [firstLine] = text.trimStart().split(/[\r\n]/, 1);
+  return findMissingColumn(findHeader(firstLine)) === null;
 }
 
 /** Extracts codes from free text by the rules in docs/import.md. */
 export function parseNotes(text: string): ParseResult {
   if (isTextTooLarge(text)) {
     return buildErrorResult({ reason: 'tooLarge' });
+  }
+  if (startsWithTableHeader(text)) {
+    return parseCsv(text);
   }
   const sourceLines = splitLines(text);
   if (sourceLines.length > MAX_IMPORT_ROW_COUNT) {
@@ -116,7 +100,7 @@ export function parseNotes(text: string): ParseResult {
 
   return mergeResults(
     lines
-      .filter(line => line.entries.length > 0 || !headingLines.has(line))
+      .filter(line => hasCodes(line) || !headingLines.has(line))
       .map(line => resolveLine(line, headings.get(line))),
   );
 }

@@ -3,6 +3,7 @@ import { encodeUtf8 } from '../encoding/utf8';
 
 export const MAX_IMPORT_BYTE_COUNT = 2_000_000;
 export const MAX_IMPORT_ROW_COUNT = 10_000;
+export const MAX_CODES_PER_LINE = 12;
 
 export function isTextTooLarge(text: string): boolean {
   return (

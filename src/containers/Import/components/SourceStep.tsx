@@ -16,7 +16,8 @@ import { Spinner } from '../../../components/Spinner';
 import { TextField } from '../../../components/TextField';
 import { showErrorToast } from '../../../components/toast';
 import type { ImportPreview } from '../../../core/import/importPreview';
-import { parseText, pickImportFile } from '../../../core/import/importSources';
+import { parseNotes } from '../../../core/import/parseNotes';
+import { pickImportFile } from '../../../core/import/pickImportFile';
 import { useServices } from '../../../hooks/useServices';
 import { useImportSource } from '../hooks/useImportSource';
 
@@ -35,7 +36,7 @@ export function SourceStep({
 }: SourceStepProps): ReactNode {
   const { t } = useTranslation();
   const { clipboard, files } = useServices();
-  const textSource = useImportSource(async () => parseText(text), onPreview);
+  const textSource = useImportSource(async () => parseNotes(text), onPreview);
   const fileSource = useImportSource(() => pickImportFile(files), onPreview);
 
   function changeText(nextText: string): void {

@@ -26,6 +26,12 @@ describe('parseCsv', () => {
     ['a repeated header', 'name,code\nMum,0070\nname,code\nGym,4821#'],
     ['an unknown column', 'name,zip code,code\nMum,90210,0070\nGym,,4821#'],
     ['a text formula', 'name,code\nMum,="0070"\nGym,4821#'],
+    ['other titles', 'Client,Key safe\nMum,0070\nGym,4821#'],
+    ['Spanish titles', 'Nombre;Código\nMum;0070\nGym;4821#'],
+    [
+      'the columns of a password manager',
+      'Title,Url,Username,Password\nMum,,,0070\nGym,,,4821#',
+    ],
   ])('reads a file with %s', (_description, text) => {
     expect(parseCsv(text)).toStrictEqual(CLEAN_RESULT);
   });
@@ -61,6 +67,7 @@ describe('parseCsv', () => {
 
   it.each([
     ['code', 'name,label\nMum,Gate'],
+    ['code', 'name,Post code\nMum,LS1 4AB'],
     ['name', 'label;code\nGate;0070'],
   ])('names the missing column %s', (column, text) => {
     expect(parseCsv(text).error).toEqual({ reason: 'missingColumn', column });
@@ -77,6 +84,8 @@ describe('parseCsv', () => {
     [',0070,,', 'name'],
     ['Mum,,,', 'code'],
     ['Mum,4.82E+11,,', 'code'],
+    ['Mum,12/24/2036,,', 'code'],
+    ['Mum,n/a,,', 'code'],
     ['Mum,0070,91,18', 'latitude'],
     ['Mum,0070,59,', 'longitude'],
   ])('offers the row %j for review and names its %s', (row, invalidColumn) => {
@@ -105,12 +114,44 @@ describe('parseCsv', () => {
     });
   });
 
-  it('offers a second code column for review', () => {
-    expect(parseCsv('name,code,Alarm code\nMum,0070,9911')).toMatchObject({
+  it('labels the codes of several columns with their titles', () => {
+    const { entries } = parseCsv(
+      'name,Gate code,Alarm code\nMum,0070,9911\nGym,,4821',
+    );
+
+    expect(entries).toStrictEqual([
+      { placeName: 'Mum', label: 'Gate code', value: '0070' },
+      { placeName: 'Mum', label: 'Alarm code', value: '9911' },
+      { placeName: 'Gym', label: 'Alarm code', value: '4821' },
+    ]);
+  });
+
+  it('offers a number in a column such as Locker for review', () => {
+    expect(parseCsv('name,code,Locker\nGym,0070,911')).toMatchObject({
       entries: [{ value: '0070' }],
+      ambiguousLines: [{ candidates: [{ label: 'Locker', value: '911' }] }],
+    });
+  });
+
+  it('offers each code within a cell of text for review', () => {
+    expect(parseCsv('name;code\nMum;gate 1111, door 2222')).toMatchObject({
+      entries: [],
       ambiguousLines: [
-        { candidates: [{ label: 'Alarm code', value: '9911' }] },
+        {
+          candidates: [
+            { label: 'gate', value: '1111' },
+            { label: 'door', value: '2222' },
+            { value: 'gate 1111, door 2222' },
+          ],
+        },
       ],
+    });
+  });
+
+  it('offers a website password for review', () => {
+    expect(parseCsv('name,password\nexample.com,Tr0ub4dor&3')).toMatchObject({
+      entries: [],
+      ambiguousLines: [{ candidates: [{ value: 'Tr0ub4dor&3' }] }],
     });
   });
 });

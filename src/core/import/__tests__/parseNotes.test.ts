@@ -49,6 +49,10 @@ describe('parseNotes, for one line', () => {
     ['[12/03/2026, 14:02] Anna: the door code is 4821', 'Anna|door|4821'],
     ['東京ビル\u3000暗証番号：１２３４', '東京ビル||1234'],
     ['البيت: ٤٨٢١', 'البيت||4821'],
+    ['दादी ४८२१', 'दादी||4821'],
+    ['Mum 4️⃣8️⃣2️⃣1️⃣', 'Mum||4821'],
+    ['Мама домофон 45К1290', 'Мама|домофон|45К1290'],
+    ['Mrs T C2079X', 'Mrs T||C2079X'],
   ])('reads %j as %s', (text, expected) => {
     expect(parseNotes(text)).toStrictEqual(buildResult(expected));
   });
@@ -84,6 +88,13 @@ describe('parseNotes, for one line', () => {
     ['Mum: blue heron', []],
     ['1234 Front Door - Gate: 4821', ['1234', '4821']],
     ['Shed: HERON', ['HERON']],
+    ['Dentist buzzer 12', ['12']],
+    ['Théo 14 A 78', ['14 A 78']],
+    ['Eagle Point # 3344', ['3344', '# 3344']],
+    ['Mum: gate4821', ['gate4821']],
+    ['Mum gate 4821 (no longer works)', ['4821']],
+    ['Gym door 4821, locker 567', ['4821', '567']],
+    ['Gym door 4821, padlock HERON', ['4821', 'HERON']],
     ['The gate code is four eight two one', []],
     [`${'A'.repeat(61)}: 4821`, ['4821']],
   ])('offers %j for review with %j', (text, values) => {
@@ -93,12 +104,24 @@ describe('parseNotes, for one line', () => {
     });
   });
 
-  it.each(['Buy 2 eggs', 'Check-in 15:00', 'Door codes', '-----'])(
-    'ignores %j',
-    text => {
-      expect(parseNotes(text)).toStrictEqual(buildResult());
-    },
-  );
+  it('offers a bare number in a chat message for review', () => {
+    expect(parseNotes('[12/03/2026, 14:02] Anna: 1930')).toMatchObject({
+      entries: [],
+      ambiguousLines: [{ text: 'Anna: 1930' }],
+    });
+  });
+
+  it.each([
+    'Buy 2 eggs',
+    'Check-in 15:00',
+    'Door codes',
+    '-----',
+    'Pedro tel. 612 345 678',
+    'https://maps.example.com/?q=48.8566,2.3522',
+    '3/4/26, 9:01 PM - Lou: thanks',
+  ])('ignores %j', text => {
+    expect(parseNotes(text)).toStrictEqual(buildResult());
+  });
 });
 
 describe('parseNotes, for several lines', () => {
@@ -149,8 +172,75 @@ describe('parseNotes, for several lines', () => {
       'Cabin\nGate:\n3344\n\nDad\n0070',
       ['Cabin|Gate|3344', 'Dad||0070'],
     ],
+    [
+      'an address of several lines',
+      'Edna\n12 Orchard Way\nLeeds\nKeysafe: 4409',
+      ['Edna|Keysafe|4409'],
+    ],
+    [
+      'a client record',
+      'Client: Ron\nAddress: 3 The Green\nKey safe: 5521',
+      ['Ron|Key safe|5521'],
+    ],
+    [
+      'a check-in message',
+      'Welcome to Seaview Loft!\n\nCheck-in 3pm\n\nDoor code: 7712',
+      ['Seaview Loft|Door|7712'],
+    ],
+    [
+      'a room under a heading',
+      'Office\nDoor: 1188\nServer room: 5678',
+      ['Office|Door|1188', 'Office|Server room|5678'],
+    ],
+    [
+      'labels with no place above them',
+      'Front door: 1188\nAlarm: 5678',
+      ['Front door||1188', 'Alarm||5678'],
+    ],
+    [
+      'cells from a spreadsheet',
+      'Keysafe\tUnit\tClient\n0070\t1205\tLéa',
+      ['Léa||0070'],
+    ],
+    [
+      'a Markdown table',
+      '| Place | Code |\n|---|---|\n| Mum | 1961 |',
+      ['Mum||1961'],
+    ],
+    [
+      'a first line that resembles a header',
+      'Place 12, code 4821\nMum 0070',
+      ['Place 12||4821', 'Mum||0070'],
+    ],
   ])('reads %s', (_description, text, expected) => {
     expect(parseNotes(text)).toStrictEqual(buildResult(...expected));
+  });
+
+  it.each([
+    ['another line with a code', 'Mum gate 1111\nAlarm 2222'],
+    ['an earlier paragraph', 'Mum\nGate 1111\n\nAlarm 2222'],
+    ['a line above a remark', 'Mum\nRing twice\nAlarm 2222'],
+  ])('offers the place of %s for review', (_description, text) => {
+    expect(parseNotes(text).ambiguousLines).toEqual([
+      {
+        text: 'Alarm 2222',
+        candidates: [{ placeName: 'Mum', label: 'Alarm', value: '2222' }],
+      },
+    ]);
+  });
+
+  it('offers the paragraph under "Old codes" for review', () => {
+    expect(parseNotes('Old codes\nMum 1111\n\nMum 2222')).toMatchObject({
+      entries: [{ value: '2222' }],
+      ambiguousLines: [{ text: 'Mum 1111' }],
+    });
+  });
+
+  it('offers codes written above their names for review', () => {
+    expect(parseNotes('4821\nMum\n9911\nDad')).toMatchObject({
+      entries: [],
+      ambiguousLines: [{ text: '4821' }, { text: '9911' }],
+    });
   });
 
   it('does not take a sentence as the name of the code under it', () => {

@@ -1,64 +1,29 @@
 import Papa from 'papaparse';
 
-import type { CsvColumn } from '../../../models/importEntry';
-import { CODE_WORD, containsWord, UNCERTAINTY_WORD } from '../notes/vocabulary';
+import { findColumns, type Columns } from './findColumns';
 
-export interface CsvHeader {
+export interface CsvHeader extends Columns {
   delimiter: string;
   /** Counts the rows that are not empty. */
   rowIndex: number;
   titles: string[];
-  /** -1 for a column that the file does not have. */
-  columnIndexes: Record<CsvColumn, number>;
-  /** Further columns with a title such as `Code 2` or `Alarm code`. */
-  extraCodeIndexes: Set<number>;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_COUNT = 20;
-
-function normalizeTitle(title: string): string {
-  return title
-    .toLowerCase()
-    .replace(/[^a-z]+/g, ' ')
-    .trim();
-}
 
 function buildHeader(
   delimiter: string,
   rowIndex: number,
   cells: string[],
 ): CsvHeader {
-  const keys = cells.map(normalizeTitle);
-  const findColumn = (...aliases: string[]): number =>
-    aliases.map(alias => keys.indexOf(alias)).find(index => index >= 0) ?? -1;
-  const columnIndexes = {
-    name: findColumn('name', 'place name', 'place', 'title'),
-    code: findColumn('code', 'door code', 'access code', 'pin'),
-    label: findColumn('label'),
-    category: findColumn('category'),
-    tags: findColumn('tags', 'tag'),
-    notes: findColumn('notes', 'note'),
-    latitude: findColumn('latitude', 'lat'),
-    longitude: findColumn('longitude', 'lng', 'lon', 'long'),
-  };
-  const extraCodeIndexes = Array.from(keys.keys()).filter(
-    index =>
-      index !== columnIndexes.code &&
-      containsWord(keys[index], CODE_WORD) &&
-      !containsWord(keys[index], UNCERTAINTY_WORD),
-  );
-  return {
-    delimiter,
-    rowIndex,
-    titles: cells.map(cell => cell.trim()),
-    columnIndexes,
-    extraCodeIndexes: new Set(extraCodeIndexes),
-  };
+  const titles = cells.map(cell => cell.trim());
+  return { delimiter, rowIndex, titles, ...findColumns(titles) };
 }
 
-function countKnownColumns({ columnIndexes }: CsvHeader): number {
-  return Object.values(columnIndexes).filter(index => index >= 0).length;
+function countKnownColumns({ columnIndexes, codeIndexes }: CsvHeader): number {
+  const indexes = [...Object.values(columnIndexes), codeIndexes.at(0) ?? -1];
+  return new Set(indexes.filter(index => index >= 0)).size;
 }
 
 /**
@@ -78,4 +43,11 @@ export function findHeader(text: string): CsvHeader {
       countKnownColumns(header) > countKnownColumns(best) ? header : best,
     buildHeader(DELIMITERS[0], 0, []),
   );
+}
+
+export function findMissingColumn(header: CsvHeader): 'name' | 'code' | null {
+  if (header.columnIndexes.name < 0) {
+    return 'name';
+  }
+  return header.codeIndexes.length === 0 ? 'code' : null;
 }

@@ -1,42 +1,12 @@
-import type { Schema } from 'yup';
-
-import {
-  codeLabelSchema,
-  codeValueSchema,
-  latitudeSchema,
-  longitudeSchema,
-  notesSchema,
-  placeNameSchema,
-  tagsSchema,
-} from '../../../models/fieldSchemas';
-import type {
-  CsvColumn,
-  ImportEntry,
-  ValidatedColumn,
-} from '../../../models/importEntry';
+import type { ImportEntry } from '../../../models/importEntry';
 import { CATEGORIES } from '../../../models/place';
 import { normalizeCharacters } from '../normalizeCharacters';
+import { CODE_WORD } from '../notes/vocabulary';
+import type { SingleColumn } from './findColumns';
 import type { CsvHeader } from './findHeader';
 
 /** `="0070"` and `'0070` make a spreadsheet keep the leading zeros. */
 const TEXT_CELL = /^="(.*)"$|^'(\d+)$/;
-/** A spreadsheet's rewrite of a code: `4.8E+11`, `4821.0`, `4,821`, `#NAME?`. */
-const REWRITTEN_CODE =
-  /^[\d.,]+E\+\d+$|^\d+[.,]0+$|^\d{1,3}(?:[.,]\d{3})+$|^#(?:N\/A|[A-Z]+[?!])$/i;
-
-const csvCodeSchema = codeValueSchema.test(
-  value => !value.includes('\n') && !REWRITTEN_CODE.test(value),
-);
-
-const COLUMN_RULES: [ValidatedColumn, keyof ImportEntry, Schema][] = [
-  ['name', 'placeName', placeNameSchema],
-  ['code', 'value', csvCodeSchema],
-  ['label', 'label', codeLabelSchema],
-  ['tags', 'tags', tagsSchema],
-  ['notes', 'notes', notesSchema],
-  ['latitude', 'lat', latitudeSchema],
-  ['longitude', 'lng', longitudeSchema],
-];
 
 function parseCoordinate(cell: string): number {
   return cell === ''
@@ -49,9 +19,28 @@ function splitTags(text: string): string[] {
   return Array.from(new Set(tags.filter(Boolean)));
 }
 
-/** Omits the empty optional fields. An unknown category becomes a tag. */
-export function parseRow(cells: string[], header: CsvHeader): ImportEntry {
-  const getCell = (column: CsvColumn): string =>
+/** Among several code columns, a title such as `Alarm code` is the label. */
+function getLabel(
+  cells: string[],
+  { titles, columnIndexes, codeIndexes }: CsvHeader,
+  codeIndex: number,
+): string {
+  const isOnlyCodeColumn = codeIndexes.every(index => index === codeIndex);
+  return isOnlyCodeColumn || CODE_WORD.test(titles[codeIndex])
+    ? (cells[columnIndexes.label] ?? '')
+    : titles[codeIndex];
+}
+
+/**
+ * Reads the code in column `codeIndex` with the other fields of its row. Omits
+ * the empty optional fields. An unknown category becomes a tag.
+ */
+export function parseRow(
+  cells: string[],
+  header: CsvHeader,
+  codeIndex: number,
+): ImportEntry {
+  const getCell = (column: SingleColumn): string =>
     cells[header.columnIndexes[column]] ?? '';
   const categoryName = getCell('category').toLowerCase().replace(/s$/, '');
   const category = CATEGORIES.find(name => name === categoryName);
@@ -61,8 +50,11 @@ export function parseRow(cells: string[], header: CsvHeader): ImportEntry {
 
   return {
     placeName: getCell('name').replace(/\s+/g, ' '),
-    label: getCell('label').replace(/\s+/g, ' '),
-    value: normalizeCharacters(getCell('code')).replace(TEXT_CELL, '$1$2'),
+    label: getLabel(cells, header, codeIndex).replace(/\s+/g, ' '),
+    value: normalizeCharacters(cells[codeIndex] ?? '').replace(
+      TEXT_CELL,
+      '$1$2',
+    ),
     ...(category && { category }),
     ...(tags.length > 0 && { tags }),
     ...(getCell('notes') !== '' && { notes: getCell('notes') }),
@@ -71,28 +63,4 @@ export function parseRow(cells: string[], header: CsvHeader): ImportEntry {
       lng: parseCoordinate(getCell('longitude')),
     }),
   };
-}
-
-export function listInvalidColumns(entry: ImportEntry): ValidatedColumn[] {
-  return COLUMN_RULES.filter(
-    ([, field, schema]) =>
-      field in entry && !schema.isValidSync(entry[field], { strict: true }),
-  ).map(([column]) => column);
-}
-
-/** Removes the invalid fields that the preview has no editor for. */
-export function removeInvalidFields(
-  entry: ImportEntry,
-  invalidColumns: ValidatedColumn[],
-): ImportEntry {
-  const result = { ...entry };
-  for (const column of invalidColumns) {
-    if (column === 'tags' || column === 'notes') {
-      delete result[column];
-    } else if (column === 'latitude' || column === 'longitude') {
-      delete result.lat;
-      delete result.lng;
-    }
-  }
-  return result;
 }

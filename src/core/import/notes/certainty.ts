@@ -12,20 +12,20 @@ import {
 export type Evidence = 'label' | 'symbol' | 'none';
 
 const SEPARATOR = /^ ?[:=|>→-]|[:=|>→-] ?$/;
-const KEYPAD_CODE = /^[#*]{0,2}[\dAB]{4,6}[#*]{0,2}$/;
+const KEYPAD_CODE = /^[#*]{0,2}[\dAB]{4,6}[#*]{0,2}$|^C\d{3,5}[XYZ]$/;
 const YEAR = /^(?:19|20)\d\d$/;
 /** One word, or digit groups of equal length. */
 const SINGLE_CODE =
-  /^(?:[\w#*-]+(?: [#*])?|[#*]?(?:\d(?: \d)+|\d\d(?: \d\d)+|\d{3} \d{3})[#*]?)$/;
+  /^(?:[\wА-Я#*-]+(?: [#*])?|[#*]?(?:\d(?: \d)+|\d\d(?: \d\d)+|\d{3} \d{3})[#*]?)$/;
 /** Has the shape of a long reference number, or of bold text in a chat. */
 const NEVER_CERTAIN = /^(?:\d[ -]?){9,}$|^\*.*\*$/;
-/** Has the shape of a phone number, a date, a range, or a round amount. */
+/** Has the shape of a phone number, a date, a range, an amount or a word. */
 const REQUIRES_LABEL =
-  /^(?:\d[ -]?){7,}$|^[0-3]?\d-[01]?\d-\d+$|^\d+-\d+$|^[1-9]\d*00$|^\d+[a-z]+$/;
+  /^(?:\d[ -]?){7,}$|^[0-3]?\d-[01]?\d-\d+$|^\d+-\d+$|^[1-9]\d*00$|^\d+[a-z]+$|[a-z]{3}/;
 
 const MAX_CAPTION_WORD_COUNT = 12;
 /** The longest run of lowercase words that still counts as a name. */
-const MAX_LOWERCASE_WORD_COUNTS = { symbol: 4, label: 2, none: 1 };
+const MAX_LOWERCASE_WORD_COUNTS = { symbol: 4, label: 3, none: 1 };
 
 export function findEvidence(
   captionText: string,

@@ -1,121 +1,123 @@
-import { findEvidence, isCaptionCertain, isSentence } from './certainty';
 import {
-  findNumbers,
-  maskAddressNumbers,
-  removeContactDetails,
-} from './findNumbers';
-import { parseCaption, trimPunctuation } from './parseCaption';
-import type { ParsedLine } from './parseLine';
-import type { SourceLine } from './splitLines';
+  isDetail,
+  isTitle,
+  parseHeading,
+  selectHeading,
+  type Heading,
+} from './parseHeading';
+import { hasCodes, type NoteLine } from './parseLines';
 import {
   containsLabelWord,
   containsWord,
-  TITLE_WORD,
+  isStandaloneLabel,
   UNCERTAINTY_WORD,
   UNIT_WORD,
 } from './vocabulary';
 
-export type NoteLine = SourceLine & ParsedLine;
+type LineHeading = [NoteLine, Heading];
 
-/** A line that names the place of the codes under it. */
-export interface Heading {
-  line: NoteLine;
-  placeName: string;
-  isCertain: boolean;
+/** Lines without codes, then the lines from their first code on. */
+interface Section {
+  introLines: NoteLine[];
+  codeLines: NoteLine[];
 }
 
-function hasCodes(line: NoteLine): boolean {
-  return line.entries.length > 0;
-}
+const ROOM_NAME = /^\S+ room$/i;
 
-/** True for `Gate: 2580` and `Bike room: 2580`, false for `Mum: 2580`. */
+/** True for `Gate: 2580` and `Server room: 2580`, false for `Mum: 2580`. */
 function startsWithLabel({ entries: [{ placeName }] }: NoteLine): boolean {
   const [firstWord] = placeName.split(' ');
   return (
     placeName === '' ||
     containsLabelWord(firstWord) ||
-    UNIT_WORD.test(firstWord)
+    UNIT_WORD.test(firstWord) ||
+    ROOM_NAME.test(placeName)
   );
 }
 
-/** True for a line such as `Host: Maria` or `Wifi on the fridge`. */
-function isDetail({ text }: NoteLine): boolean {
-  return text.includes(': ') || containsWord(text, UNCERTAINTY_WORD);
+function hasOwnPlace(line: NoteLine): boolean {
+  return !startsWithLabel(line) && !containsWord(line.text, UNCERTAINTY_WORD);
 }
 
-/** `placeName` is empty for a title such as `Door codes`. */
-function parseHeading(line: NoteLine): Heading {
-  if (hasCodes(line)) {
-    return {
-      line,
-      placeName: line.entries[0].placeName,
-      isCertain: line.isCertain,
-    };
-  }
-  const text = trimPunctuation(removeContactDetails(line.text));
-  // `Dune Cottage codes` then parses as `Dune Cottage code` does.
-  const captionText = text.replace(/\S+/g, word =>
-    TITLE_WORD.test(word) ? 'code' : word,
-  );
-  const placeName =
-    captionText === text ? text : parseCaption(captionText).placeName;
-  const isCertain =
-    !isSentence(placeName) &&
-    isCaptionCertain({ placeName, label: '' }, findEvidence(line.text)) &&
-    findNumbers(maskAddressNumbers(placeName)).numbers.length === 0;
-  return { line, placeName, isCertain };
-}
-
-/** Lists the nested codes, unless most of them name a place of their own. */
-function listNestedLines(lines: NoteLine[], headingIndex: number): NoteLine[] {
-  let endIndex = headingIndex + 1;
-  while (lines[endIndex]?.depth > lines[headingIndex].depth) {
+/** Assigns the indented or listed codes, unless most name a place of their own. */
+function assignNestedLines(lines: NoteLine[], index: number): LineHeading[] {
+  let endIndex = index + 1;
+  while (lines[endIndex]?.depth > lines[index].depth) {
     endIndex++;
   }
-  const codeLines = lines.slice(headingIndex + 1, endIndex).filter(hasCodes);
+  const codeLines = lines.slice(index + 1, endIndex).filter(hasCodes);
   const certainLines = codeLines.filter(line => line.isCertain);
-  return certainLines.filter(startsWithLabel).length * 2 >= certainLines.length
-    ? codeLines
+  const labelCount = certainLines.filter(startsWithLabel).length;
+  const heading = parseHeading(lines[index]);
+  return heading.placeName !== '' && labelCount * 2 >= certainLines.length
+    ? codeLines.map(line => [line, heading])
     : [];
 }
 
-/** Lists the codes up to the next paragraph, heading or named place. */
-function listFollowingLines(
-  lines: NoteLine[],
-  headingIndex: number,
-): NoteLine[] {
-  const codeLines: NoteLine[] = [];
-  for (let index = headingIndex + 1; index < lines.length; index++) {
-    const line = lines[index];
-    const isFirst = index === headingIndex + 1;
-    const isAddress = isFirst && !line.isParagraphStart && /\d/.test(line.text);
-    const isSamePlace = hasCodes(line)
-      ? startsWithLabel(line) || containsWord(line.text, UNCERTAINTY_WORD)
-      : isDetail(line) || isAddress;
-    if (!isSamePlace || (line.isParagraphStart && !isFirst)) {
-      break;
-    }
-    codeLines.push(line);
+function startsSection(line: NoteLine, { codeLines }: Section): boolean {
+  const lastCodeLine = codeLines.at(-1);
+  if (lastCodeLine === undefined) {
+    const { placeName, isCertain } = parseHeading(line);
+    return line.isParagraphStart && isCertain && placeName !== '';
   }
-  return codeLines.filter(hasCodes);
+  return (
+    line.isParagraphStart ||
+    line.depth < lastCodeLine.depth ||
+    !(hasCodes(line) || isDetail(line))
+  );
 }
 
-/** Maps each line that belongs to a heading to that heading. */
-export function findHeadings(lines: NoteLine[]): Map<NoteLine, Heading> {
-  const headings = new Map<NoteLine, Heading>();
-  lines.forEach((line, index) => {
-    const heading = parseHeading(line);
-    if (heading.placeName === '' || (!hasCodes(line) && isDetail(line))) {
-      return;
+function splitSections(lines: NoteLine[]): Section[] {
+  const sections: Section[] = [];
+  for (const line of lines) {
+    let section = sections.at(-1);
+    if (section === undefined || startsSection(line, section)) {
+      section = { introLines: [], codeLines: [] };
+      sections.push(section);
     }
-    for (const child of listNestedLines(lines, index)) {
-      headings.set(child, heading);
+    if (hasCodes(line)) {
+      section.codeLines.push(line);
+    } else if (section.codeLines.length === 0) {
+      section.introLines.push(line);
     }
-    if (!hasCodes(line) && lines[index + 1]?.depth <= line.depth) {
-      for (const child of listFollowingLines(lines, index)) {
-        headings.set(child, headings.get(child) ?? heading);
+  }
+  return sections;
+}
+
+/** True for `Alarm 2580`, false for `Bike lock 2580` and `Mum alarm 2580`. */
+function requiresPlace({ entries: [{ placeName, label }] }: NoteLine): boolean {
+  return placeName === '' && !isStandaloneLabel(label);
+}
+
+/**
+ * Assigns a section's codes to its heading, up to the first that names its own
+ * place. Any other code that requires a place gets the last one, as uncertain.
+ */
+function assignSectionLines(sections: Section[]): LineHeading[] {
+  const lineHeadings: LineHeading[] = [];
+  let lastHeading: Heading | undefined;
+  for (const { introLines, codeLines } of sections) {
+    const sectionHeading = selectHeading(introLines);
+    lastHeading = sectionHeading ?? lastHeading;
+    for (const line of codeLines) {
+      if (hasOwnPlace(line)) {
+        lastHeading = parseHeading(line);
+      } else if (lastHeading === undefined || isTitle(lastHeading)) {
+        continue;
+      } else if (lastHeading === sectionHeading) {
+        lineHeadings.push([line, lastHeading]);
+      } else if (requiresPlace(line)) {
+        lineHeadings.push([line, { ...lastHeading, isCertain: false }]);
       }
     }
-  });
-  return headings;
+  }
+  return lineHeadings;
+}
+
+/** Maps each line that belongs to a heading to that heading. Nesting wins. */
+export function findHeadings(lines: NoteLine[]): Map<NoteLine, Heading> {
+  return new Map([
+    ...assignSectionLines(splitSections(lines)),
+    ...lines.flatMap((_line, index) => assignNestedLines(lines, index)),
+  ]);
 }

@@ -1,15 +1,15 @@
 import type { ImportEntry } from '../../../models/importEntry';
-import { findNumbers } from './findNumbers';
+import { MAX_CODES_PER_LINE } from '../parseResult';
+import { findNumbers, removeExplicitContacts } from './findNumbers';
 import { parseCaption } from './parseCaption';
-import {
-  CODE_WORD,
-  COMPOUND_CODE_WORD,
-  containsLabelWord,
-  containsWord,
-} from './vocabulary';
+import type { SourceLine } from './splitLines';
+import { containsCodeWord, containsLabelWord } from './vocabulary';
 
-/** A last word that follows a separator, or that is in capitals. */
-const WORD_CODE = /(?<=[:=] ?| [-|] )[^\s:=]{2,64}$|(?<=[a-z] )[A-Z#*]{3,64}$/;
+/** A last word that follows a separator, as in `Shed: heron`. */
+const SEPARATED_WORD = /(?<=\D[:=] ?| [-|] )[^\s:=]{2,64}$/;
+/** Final capitals and short numbers, as in `HERON` and `14 A 78`. */
+const FINAL_KEYS = /(?<=\p{Ll} )[\dA-Z#*][\dA-Z#* ]{2,63}$/u;
+const FINAL_SHORT_NUMBER = /(?<= )\d\d?$/;
 const MIN_GROUP_LENGTH = 4;
 
 /** Offers `5580` and `214 5580` for `Storage 214 5580`. */
@@ -19,7 +19,7 @@ export function splitSpacedValue(entry: ImportEntry): ImportEntry[] {
     group => groups.length > 1 && group.length >= MIN_GROUP_LENGTH,
   );
   const isFirstGroupInName =
-    groups[0].length < MIN_GROUP_LENGTH && entry.placeName !== '';
+    /^\w{1,3}$/.test(groups[0]) && entry.placeName !== '';
   const field = entry.label === '' ? 'placeName' : 'label';
   const baseEntry = isFirstGroupInName
     ? { ...entry, [field]: `${entry[field]} ${groups[0]}` }
@@ -32,24 +32,30 @@ export function splitSpacedValue(entry: ImportEntry): ImportEntry[] {
  * that it read as something else, or a code of letters. Returns null when the
  * line cannot hold a code.
  */
-export function listFallbackCandidates(text: string): ImportEntry[] | null {
-  const hasLabel = containsLabelWord(text);
+export function listFallbackCandidates(line: SourceLine): ImportEntry[] | null {
+  const hasLabel = containsLabelWord(line.text);
+  const text = hasLabel ? line.text : removeExplicitContacts(line.text);
   const numbers = findNumbers(text).numbers.filter(
     ({ value }) => hasLabel || value.replace(/\D/g, '').length >= 3,
   );
   if (numbers.length > 0) {
-    return numbers.map(({ value, prefix }) => ({
-      ...parseCaption(prefix),
-      value,
-    }));
+    return numbers
+      .slice(0, MAX_CODES_PER_LINE)
+      .map(({ value, prefix }) => ({ ...parseCaption(prefix), value }));
   }
-  const match = WORD_CODE.exec(text);
-  if (match !== null && !/\d:\d\d\D*$/.test(text)) {
+  if (line.isChatMessage && !hasLabel) {
+    return null;
+  }
+  const match =
+    SEPARATED_WORD.exec(text) ??
+    FINAL_KEYS.exec(text) ??
+    (hasLabel ? FINAL_SHORT_NUMBER.exec(text) : null);
+  if (match !== null) {
     return [{ ...parseCaption(text.slice(0, match.index)), value: match[0] }];
   }
   const canHoldCode =
     /: \D/.test(text) ||
-    containsWord(text, CODE_WORD, COMPOUND_CODE_WORD) ||
+    containsCodeWord(text) ||
     (hasLabel && /\d/.test(text));
   return canHoldCode ? [] : null;
 }

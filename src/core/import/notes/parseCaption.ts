@@ -1,9 +1,8 @@
 import {
   ARTICLE,
   CODE_WORD,
-  COMPOUND_CODE_WORD,
+  containsCodeWord,
   containsLabelWord,
-  containsWord,
   COPULA,
   LABEL_MODIFIER,
   PREPOSITION,
@@ -43,7 +42,7 @@ function moveLabelToEnd(words: string[]): string[] {
   if (PREPOSITION.test(words[index])) {
     return [...removeLeadingArticle(words.slice(index + 1)), ...labelWords];
   }
-  return containsWord(words[index - 1], CODE_WORD, COMPOUND_CODE_WORD)
+  return containsCodeWord(words[index - 1])
     ? [...words.slice(index), ...labelWords]
     : words;
 }

@@ -1,4 +1,5 @@
 import type { ImportEntry } from '../../../models/importEntry';
+import { MAX_CODES_PER_LINE } from '../parseResult';
 import {
   findEvidence,
   isCaptionCertain,
@@ -6,9 +7,8 @@ import {
   isSentence,
   isValueCertain,
 } from './certainty';
+import { findCodes, findTrailingCodes } from './findCodes';
 import {
-  findNumbers,
-  maskAddressNumbers,
   removeContactDetails,
   type NumberMatch,
   type NumberMatches,
@@ -22,36 +22,8 @@ export interface ParsedLine {
   isCertain: boolean;
 }
 
-const HOUSE_NUMBER = /^[A-Z]?\d{2,3}[A-Za-z]?$|^\d{1,3}[-/]\d{1,3}$/;
-const STREET_NAME = /^(?: [A-Z][^ :,]*){2,4}(?= -|:| \|)/;
 const UNCERTAINTY_SYMBOL = /[?~$€£¥%]/;
 const PARENTHETICAL = /\([^()]*\)/g;
-
-/** True for `Storage 214: 5580`, `Storgatan 112` and `1234 Elm Park - 5580`. */
-function isPartOfName(first: NumberMatch, second?: NumberMatch): boolean {
-  const textBetween = second?.prefix ?? '';
-  const streetName = STREET_NAME.exec(textBetween)?.[0];
-  return (
-    /^ ?:/.test(textBetween) ||
-    (HOUSE_NUMBER.test(first.value) && findEvidence(first.prefix) === 'none') ||
-    (first.index === 0 &&
-      /^\d+$/.test(first.value) &&
-      streetName !== undefined &&
-      findEvidence(streetName) === 'none')
-  );
-}
-
-/** Finds the possible codes. The first one's prefix keeps its address. */
-function findCodes(content: string): NumberMatches {
-  const { numbers, suffix } = findNumbers(maskAddressNumbers(content));
-  if (numbers.length > 0 && isPartOfName(numbers[0], numbers[1])) {
-    numbers.shift();
-  }
-  if (numbers.length > 0) {
-    numbers[0].prefix = content.slice(0, numbers[0].index);
-  }
-  return { numbers, suffix };
-}
 
 function parseCode(value: string, captionText: string): ParsedLine {
   const caption = parseCaption(captionText);
@@ -125,10 +97,14 @@ function parseContent(content: string): ParsedLine {
 export function parseLine(text: string): ParsedLine {
   const content = removeContactDetails(text);
   const { entries, isCertain } = parseContent(content);
+  const lastEntry = entries.at(-1);
+  const trailingEntries = lastEntry ? findTrailingCodes(text, lastEntry) : [];
   return {
-    entries,
+    entries: [...entries, ...trailingEntries].slice(0, MAX_CODES_PER_LINE),
     isCertain:
       isCertain &&
+      entries.length <= MAX_CODES_PER_LINE &&
+      trailingEntries.length === 0 &&
       !UNCERTAINTY_SYMBOL.test(content) &&
       !containsWord(content, UNCERTAINTY_WORD, TITLE_WORD),
   };

@@ -1,19 +1,22 @@
-import { normalizeCharacters } from '../normalizeCharacters';
+import { hasLetterOrDigit, normalizeCharacters } from '../normalizeCharacters';
 
 export interface SourceLine {
-  /** Without its indentation and list marker. */
+  /** Without its indentation, list marker and chat timestamp. */
   text: string;
   /** Greater for an indented line or a list item. */
   depth: number;
   isParagraphStart: boolean;
+  isChatMessage: boolean;
 }
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const MARKDOWN = /^#+ (?!\d{3})|\*\*([^*]{1,80})\*\*/g;
-const NAME_FIELD = /^(?:name|place|location): (?=\D)/i;
+const CHAT_TIMESTAMP =
+  /^(?:\[[\d/., -]{0,14}\d:\d\d[\d/.,: APM-]{0,18}\]|[\d/.-]{6,10},? \d\d?:\d\d(?: ?[AP]M)? -) (?=[^:]{1,40}: )/i;
+const NAME_INTRODUCTION =
+  /^(?:(?:name|place|location|address|client|customer|property):|welcome to) (?=(?:\d{1,5}\w? )?\p{L}{2})/iu;
 const LIST_MARKER =
   /^(?:[-•◦▪‣·・>☐☑☒✓✔✅] ?|[*+] |\*(?=[a-z]{2})|\[[ x]?\] ?|\d{1,2}[.)](?!\d) ?|[a-z]\) ){1,3}/i;
-const CONTENT = /[\p{L}\d]/u;
 /** Bounds the nesting, so that finding the headings takes linear time. */
 const MAX_INDENTATION = 32;
 
@@ -22,17 +25,17 @@ function buildSourceLine(
   isParagraphStart: boolean,
 ): SourceLine {
   const indentation = rawLine.length - rawLine.trimStart().length;
-  const content = rawLine
-    .trim()
-    .replace(/\t+/g, ' | ')
-    .replace(/\s+/g, ' ')
+  const spacedLine = rawLine.trim().replace(/\t+/g, ' | ').replace(/\s+/g, ' ');
+  const content = spacedLine
+    .replace(CHAT_TIMESTAMP, '')
     .replace(MARKDOWN, '$1')
-    .replace(NAME_FIELD, '');
+    .replace(NAME_INTRODUCTION, '');
   const text = content.replace(LIST_MARKER, '');
   return {
     text,
     depth: Math.min(indentation, MAX_INDENTATION) + (text === content ? 0 : 1),
     isParagraphStart,
+    isChatMessage: CHAT_TIMESTAMP.test(spacedLine),
   };
 }
 
@@ -41,7 +44,7 @@ export function splitLines(text: string): SourceLine[] {
   const lines: SourceLine[] = [];
   let isParagraphStart = true;
   for (const rawLine of normalizeCharacters(text).split(LINE_BREAK)) {
-    const hasContent = CONTENT.test(rawLine);
+    const hasContent = hasLetterOrDigit(rawLine);
     if (hasContent) {
       lines.push(buildSourceLine(rawLine, isParagraphStart));
     }

@@ -9,18 +9,12 @@ import { parseCsv } from './parseCsv';
 import { parseNotes } from './parseNotes';
 import { buildErrorResult, MAX_IMPORT_BYTE_COUNT } from './parseResult';
 
-/** Reads text as a table when its first line is a header, otherwise as notes. */
-export function parseText(text: string): ParseResult {
-  const [firstLine] = text.trimStart().split('\n', 1);
-  return parseCsv(firstLine).error ? parseNotes(text) : parseCsv(text);
-}
-
 function parseFile({ name, bytes }: FileContent): ParseResult {
   const text = decodeUtf8(bytes);
   if (text.includes('\0') || text.includes('\uFFFD')) {
     return buildErrorResult({ reason: 'notUtf8' });
   }
-  return /\.(?:txt|md)$/i.test(name) ? parseText(text) : parseCsv(text);
+  return /\.(?:txt|md)$/i.test(name) ? parseNotes(text) : parseCsv(text);
 }
 
 /** Opens the file picker and parses the file. Resolves null on cancel. */
