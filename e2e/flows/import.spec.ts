@@ -1,12 +1,10 @@
-import { Buffer } from 'node:buffer';
-
 import { expect, test } from '../fixtures';
+import { chooseCsvFile, openImport, submitNotes } from '../importActions';
 
 test('imports pasted notes after a review', async ({ preview }) => {
   await preview.startFreshInstall();
   await preview.pressButton(/^Import/);
-  await preview.typeText('Your notes', 'Mum: 4821\nStorage 214 5580');
-  await preview.pressButton('Find codes');
+  await submitNotes(preview, 'Mum: 4821\nStorage 214 5580');
 
   await preview.pressButton('5580');
   await preview.pressButton(/^Edit Mum/);
@@ -25,17 +23,8 @@ test('renders only the visible rows of a 10,000-row file', async ({
     { length: 10_000 },
     (_, index) => `Stop ${index},0070`,
   );
-  await preview.openTab('Settings');
-  await preview.pressButton(/^Import codes/);
-  const fileChooser = preview.page.waitForEvent('filechooser');
-  await preview.pressButton(/^Choose a CSV file/);
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'codes.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(['name,code', ...rows].join('\n')),
-  });
+  await openImport(preview);
+  await chooseCsvFile(preview, ['name,code', ...rows].join('\n'));
 
   await preview.getControl('checkbox', /^Stop 1,/).click();
 

@@ -58,6 +58,8 @@ export const importing = {
     question_zero: 'Is there a code in this line?',
     question_one: 'Is this a code?',
     question_other: 'Which part is the code?',
+    placeQuestion: 'Is this a code for “{{placeName}}”?',
+    edit: 'Edit',
     typeCode: 'Type it',
     skip: 'Skip',
     invalidColumns: {

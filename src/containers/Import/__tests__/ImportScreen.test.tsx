@@ -97,6 +97,23 @@ describe('ImportScreen', () => {
     expect(listSavedValues(phone)).toEqual(['5580']);
   });
 
+  it('names the place that it suggests for an ambiguous line', async () => {
+    await renderImport();
+
+    await submitNotes('Mum gate 1111\nAlarm 2222');
+
+    expect(screen.getByText('Is this a code for “Mum”?')).toBeOnTheScreen();
+  });
+
+  it('fills the editor with the candidate of an ambiguous line', async () => {
+    await renderImport();
+    await submitNotes('Mum gate 1111\nAlarm 2222');
+
+    await pressButton('Edit');
+
+    expect(screen.getByDisplayValue('2222')).toBeOnTheScreen();
+  });
+
   it('requires a name for a candidate that has none', async () => {
     await renderImport();
     await submitNotes('Hi! Your code is 482913');

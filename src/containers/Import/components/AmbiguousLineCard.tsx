@@ -12,25 +12,33 @@ interface AmbiguousLineCardProps {
   /** The first card also renders the section's title. */
   isFirst: boolean;
   onChoose: (candidate: ImportEntry) => void;
+  onEdit: (entry: ImportEntry) => void;
   onSkip: () => void;
 }
 
 const MAX_TEXT_LINE_COUNT = 12;
+const EMPTY_ENTRY: ImportEntry = { placeName: '', label: '', value: '' };
 
 export function AmbiguousLineCard({
   line: { text, candidates, invalidColumn },
   isFirst,
   onChoose,
+  onEdit,
   onSkip,
 }: AmbiguousLineCardProps): ReactNode {
   const { t } = useTranslation();
   const choices = candidates.filter(candidate => candidate.value !== '');
-  const incompleteEntry = {
-    placeName: '',
-    label: '',
-    ...candidates.at(0),
-    value: '',
-  };
+  const firstEntry = choices.at(0) ?? candidates.at(0) ?? EMPTY_ENTRY;
+
+  function getQuestion(): string {
+    const { placeName } = firstEntry;
+    if (invalidColumn !== undefined) {
+      return t(`importing.review.invalidColumns.${invalidColumn}`);
+    }
+    return choices.length === 1 && placeName !== ''
+      ? t('importing.review.placeQuestion', { placeName })
+      : t('importing.review.question', { count: choices.length });
+  }
 
   return (
     <View className='gap-2 pt-3'>
@@ -43,9 +51,7 @@ export function AmbiguousLineCard({
           {t('importing.review.quote', { text })}
         </Text>
         <Text variant='caption' color='muted'>
-          {invalidColumn
-            ? t(`importing.review.invalidColumns.${invalidColumn}`)
-            : t('importing.review.question', { count: choices.length })}
+          {getQuestion()}
         </Text>
         <View className='flex-row flex-wrap gap-x-2 pt-1.5'>
           {choices.map((candidate, index) => (
@@ -56,8 +62,12 @@ export function AmbiguousLineCard({
             />
           ))}
           <Chip
-            label={t('importing.review.typeCode')}
-            onPress={() => onChoose(incompleteEntry)}
+            label={t(
+              choices.length > 0
+                ? 'importing.review.edit'
+                : 'importing.review.typeCode',
+            )}
+            onPress={() => onEdit(firstEntry)}
           />
           <Chip label={t('importing.review.skip')} onPress={onSkip} />
         </View>

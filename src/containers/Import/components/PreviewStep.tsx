@@ -57,17 +57,20 @@ export function PreviewStep({
     });
   }
 
+  function editCandidate(line: AmbiguousLine, candidate: ImportEntry): void {
+    setEditor({
+      entry: candidate,
+      sourceText: line.text,
+      onSubmit: entry =>
+        applyEdit(acceptCandidate(vault, preview, line, entry)),
+    });
+  }
+
   function chooseCandidate(line: AmbiguousLine, candidate: ImportEntry): void {
-    const addEntry = (entry: ImportEntry): void =>
-      applyEdit(acceptCandidate(vault, preview, line, entry));
     if (isEntryValid(candidate)) {
-      addEntry(candidate);
+      onChange(acceptCandidate(vault, preview, line, candidate));
     } else {
-      setEditor({
-        entry: candidate,
-        sourceText: line.text,
-        onSubmit: addEntry,
-      });
+      editCandidate(line, candidate);
     }
   }
 
@@ -88,6 +91,7 @@ export function PreviewStep({
         line={item}
         isFirst={index === rows.length}
         onChoose={candidate => chooseCandidate(item, candidate)}
+        onEdit={candidate => editCandidate(item, candidate)}
         onSkip={() => onChange(skipLine(preview, item))}
       />
     );

@@ -52,6 +52,8 @@ describe('parseNotes, for one line', () => {
     ['दादी ४८२१', 'दादी||4821'],
     ['Mum 4️⃣8️⃣2️⃣1️⃣', 'Mum||4821'],
     ['Мама домофон 45К1290', 'Мама|домофон|45К1290'],
+    ['7.15 Betty keysafe no. 5028', 'Betty|keysafe|5028'],
+    ['Rosa\t14 Kings Rd\t8316', 'Rosa, 14 Kings Rd||8316'],
     ['Mrs T C2079X', 'Mrs T||C2079X'],
   ])('reads %j as %s', (text, expected) => {
     expect(parseNotes(text)).toStrictEqual(buildResult(expected));
@@ -226,6 +228,14 @@ describe('parseNotes, for several lines', () => {
         text: 'Alarm 2222',
         candidates: [{ placeName: 'Mum', label: 'Alarm', value: '2222' }],
       },
+    ]);
+  });
+
+  it('offers an unknown word among labels for review as a label', () => {
+    const { ambiguousLines } = parseNotes('Club\nGate: 3149\nShowers: 2706');
+
+    expect(ambiguousLines[0].candidates).toEqual([
+      { placeName: 'Club', label: 'Showers', value: '2706' },
     ]);
   });
 

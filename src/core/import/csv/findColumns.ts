@@ -5,6 +5,7 @@ import {
   containsLabelWord,
   containsWord,
   LABEL_MODIFIER,
+  removeNumberWord,
   UNCERTAINTY_WORD,
 } from '../notes/vocabulary';
 
@@ -25,7 +26,8 @@ export interface Columns {
 const TITLES: Record<SingleColumn, string> = {
   name: `name, place name, place, title, nom, namn, navn, nombre, nome, naam,
     client name, client, customer name, customer, property name, property,
-    site, location, building, address, adresse, adress, direccion`,
+    listing, community, site, location, building, account, address, adresse,
+    adress, direccion`,
   label: 'label, door, entrance',
   category: 'category',
   tags: 'tags, tag',
@@ -41,7 +43,7 @@ const MAX_TITLE_LENGTH = 40;
 const MAX_COLUMN_COUNT = 256;
 
 function normalizeTitle(title: string): string {
-  return normalizeText(title.slice(0, MAX_TITLE_LENGTH))
+  return normalizeText(removeNumberWord(title.slice(0, MAX_TITLE_LENGTH)))
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 }

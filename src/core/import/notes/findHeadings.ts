@@ -1,11 +1,6 @@
-import {
-  isDetail,
-  isTitle,
-  parseHeading,
-  selectHeading,
-  type Heading,
-} from './parseHeading';
+import { isTitle, parseHeading, type Heading } from './parseHeading';
 import { hasCodes, type NoteLine } from './parseLines';
+import { splitSections, type Section } from './splitSections';
 import {
   containsLabelWord,
   containsWord,
@@ -15,12 +10,6 @@ import {
 } from './vocabulary';
 
 type LineHeading = [NoteLine, Heading];
-
-/** Lines without codes, then the lines from their first code on. */
-interface Section {
-  introLines: NoteLine[];
-  codeLines: NoteLine[];
-}
 
 const ROOM_NAME = /^\S+ room$/i;
 
@@ -39,6 +28,12 @@ function hasOwnPlace(line: NoteLine): boolean {
   return !startsWithLabel(line) && !containsWord(line.text, UNCERTAINTY_WORD);
 }
 
+function areMostlyLabels(codeLines: NoteLine[]): boolean {
+  const certainLines = codeLines.filter(line => line.isCertain);
+  const lines = certainLines.length > 0 ? certainLines : codeLines;
+  return lines.filter(startsWithLabel).length * 2 >= lines.length;
+}
+
 /** Assigns the indented or listed codes, unless most name a place of their own. */
 function assignNestedLines(lines: NoteLine[], index: number): LineHeading[] {
   let endIndex = index + 1;
@@ -46,42 +41,10 @@ function assignNestedLines(lines: NoteLine[], index: number): LineHeading[] {
     endIndex++;
   }
   const codeLines = lines.slice(index + 1, endIndex).filter(hasCodes);
-  const certainLines = codeLines.filter(line => line.isCertain);
-  const labelCount = certainLines.filter(startsWithLabel).length;
   const heading = parseHeading(lines[index]);
-  return heading.placeName !== '' && labelCount * 2 >= certainLines.length
+  return heading.placeName !== '' && areMostlyLabels(codeLines)
     ? codeLines.map(line => [line, heading])
     : [];
-}
-
-function startsSection(line: NoteLine, { codeLines }: Section): boolean {
-  const lastCodeLine = codeLines.at(-1);
-  if (lastCodeLine === undefined) {
-    const { placeName, isCertain } = parseHeading(line);
-    return line.isParagraphStart && isCertain && placeName !== '';
-  }
-  return (
-    line.isParagraphStart ||
-    line.depth < lastCodeLine.depth ||
-    !(hasCodes(line) || isDetail(line))
-  );
-}
-
-function splitSections(lines: NoteLine[]): Section[] {
-  const sections: Section[] = [];
-  for (const line of lines) {
-    let section = sections.at(-1);
-    if (section === undefined || startsSection(line, section)) {
-      section = { introLines: [], codeLines: [] };
-      sections.push(section);
-    }
-    if (hasCodes(line)) {
-      section.codeLines.push(line);
-    } else if (section.codeLines.length === 0) {
-      section.introLines.push(line);
-    }
-  }
-  return sections;
 }
 
 /** True for `Alarm 2580`, false for `Bike lock 2580` and `Mum alarm 2580`. */
@@ -90,23 +53,35 @@ function requiresPlace({ entries: [{ placeName, label }] }: NoteLine): boolean {
 }
 
 /**
- * Assigns a section's codes to its heading, up to the first that names its own
- * place. Any other code that requires a place gets the last one, as uncertain.
+ * Assigns `codeLines` to the heading above them, up to the first with a name
+ * of its own. Among labels, a name such as `Showers` may be a label too.
  */
-function assignSectionLines(sections: Section[]): LineHeading[] {
+function assignSectionLines({ heading, codeLines }: Section): LineHeading[] {
+  if (heading === undefined || isTitle(heading)) {
+    return [];
+  }
+  const endIndex = codeLines.findIndex(hasOwnPlace);
+  const canBeLabels = heading.placeName !== '' && areMostlyLabels(codeLines);
+  return codeLines.flatMap((line, index): LineHeading[] => {
+    if (endIndex < 0 || index < endIndex) {
+      return [[line, heading]];
+    }
+    return canBeLabels && line.entries[0].label === ''
+      ? [[line, { ...heading, isCertain: false }]]
+      : [];
+  });
+}
+
+/** Suggests the last place above each code that requires one. */
+function suggestHeadings(sections: Section[]): LineHeading[] {
   const lineHeadings: LineHeading[] = [];
   let lastHeading: Heading | undefined;
-  for (const { introLines, codeLines } of sections) {
-    const sectionHeading = selectHeading(introLines);
-    lastHeading = sectionHeading ?? lastHeading;
+  for (const { heading, codeLines } of sections) {
+    lastHeading = heading ?? lastHeading;
     for (const line of codeLines) {
       if (hasOwnPlace(line)) {
         lastHeading = parseHeading(line);
-      } else if (lastHeading === undefined || isTitle(lastHeading)) {
-        continue;
-      } else if (lastHeading === sectionHeading) {
-        lineHeadings.push([line, lastHeading]);
-      } else if (requiresPlace(line)) {
+      } else if (lastHeading && !isTitle(lastHeading) && requiresPlace(line)) {
         lineHeadings.push([line, { ...lastHeading, isCertain: false }]);
       }
     }
@@ -114,10 +89,12 @@ function assignSectionLines(sections: Section[]): LineHeading[] {
   return lineHeadings;
 }
 
-/** Maps each line that belongs to a heading to that heading. Nesting wins. */
+/** Maps lines to their headings. A later rule overrides an earlier one. */
 export function findHeadings(lines: NoteLine[]): Map<NoteLine, Heading> {
+  const sections = splitSections(lines);
   return new Map([
-    ...assignSectionLines(splitSections(lines)),
+    ...suggestHeadings(sections),
+    ...sections.flatMap(assignSectionLines),
     ...lines.flatMap((_line, index) => assignNestedLines(lines, index)),
   ]);
 }

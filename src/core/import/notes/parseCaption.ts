@@ -16,6 +16,8 @@ export interface Caption {
 
 const CONTENT = /[\p{L}\d](?:.*[\p{L}\p{M}\d])?/u;
 const FIELD_SEPARATOR = /: | [-/>] | ?[;|] ?/;
+/** The separator of a name and an address that were pasted as two cells. */
+const ADDRESS_CELL = / \| (?=\d{1,5}\w? \p{L})/u;
 /** The `B` of `gate B`, or the `112` of `locker 112`. */
 const IDENTIFIER = /^#?(?:[A-Z]|\d{1,4}[A-Z]?),?$/;
 
@@ -69,7 +71,7 @@ function findLabelIndex(words: string[]): number {
 function buildCaption(nameText: string, labelText: string): Caption {
   const labelWords = labelText.split(' ').filter(word => !CODE_WORD.test(word));
   return {
-    placeName: trimPunctuation(nameText),
+    placeName: trimPunctuation(nameText).replace(ADDRESS_CELL, ', '),
     label: trimPunctuation(labelWords.join(' ')),
   };
 }

@@ -14,7 +14,12 @@ import {
   type NumberMatches,
 } from './findNumbers';
 import { parseCaption, trimPunctuation } from './parseCaption';
-import { containsWord, TITLE_WORD, UNCERTAINTY_WORD } from './vocabulary';
+import {
+  containsWord,
+  removeNumberWord,
+  TITLE_WORD,
+  UNCERTAINTY_WORD,
+} from './vocabulary';
 
 export interface ParsedLine {
   /** `placeName` is empty when the line itself names no place. */
@@ -95,7 +100,7 @@ function parseContent(content: string): ParsedLine {
 }
 
 export function parseLine(text: string): ParsedLine {
-  const content = removeContactDetails(text);
+  const content = removeNumberWord(removeContactDetails(text));
   const { entries, isCertain } = parseContent(content);
   const lastEntry = entries.at(-1);
   const trailingEntries = lastEntry ? findTrailingCodes(text, lastEntry) : [];

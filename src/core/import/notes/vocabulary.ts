@@ -21,7 +21,7 @@ export const LABEL_WORD = createWordPattern(`
   alarm garage entrance entry access lobby intercom buzzer elevator lift shed
   mailbox mailroom pool parking basement cellar laundry barrier bike front back side rear
   main inner outer upstairs downstairs port porten .{0,12}dörr gård grind larm
-  förråd tvättstuga .{0,12}lås dør nyckel.{0,6} nøkkel.{0,6} ovi porte portail grille entrée cour
+  förråd tvättstuga .{0,12}lås dør nyckel.{0,6} nøkkel.{0,6} ovi porte portail grille entrée? cour
   interphone alarme cadenas .{0,12}tür tor hoftor eingang schlüssel.{0,8} spind
   .{0,12}schloss immeuble puerta portal portón garaje alarma candado taquilla porta portão
   portone cancello .{0,8}deur poort sleutel.{0,8} домофон дверь ворота שער דלת 玄関 オートロック 门禁 현관
@@ -51,7 +51,7 @@ export const UNIT_WORD = createWordPattern('flat apartment unit room floor');
 
 /** Links a label to the name after it, as in `gate code for Mum`. */
 export const PREPOSITION = createWordPattern(
-  'for at to of chez de du pour hos till til för für bei para',
+  'for at to of chez de del du pour hos till til för für bei para',
 );
 
 export const ARTICLE = createWordPattern('the my our le la el der die das');
@@ -79,13 +79,21 @@ export const UNCERTAINTY_WORD = createWordPattern(`
   postkod eircode barcode geocode  postal plz postnummer tel tél phone mobile cell call ext extension check-?in
   check-?out rent price cost total deposit budget balance born birthday not
   maybe or then press puis expired changed wrong broken anymore longer salary score steps weight
-  mileage meter year number
+  mileage meter year .{0,12}(?:number|nummer) numéro número
 `);
 
 /** Suggests that a code is not the current one. */
 export const REVISION_WORD = createWordPattern(
   'old new was previous former gammal gamla ny ancien nouveau alter neuer',
 );
+
+/** Shortens `keysafe number` to `keysafe`, unlike `door number`. */
+export function removeNumberWord(text: string): string {
+  return text.replace(
+    /\b(key ?safe|padlock|pin|code) (?:number|no)\b\.?/gi,
+    '$1',
+  );
+}
 
 export function containsWord(text: string, ...patterns: RegExp[]): boolean {
   return text
