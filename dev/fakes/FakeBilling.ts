@@ -3,7 +3,7 @@ import type { Billing, PurchaseResult } from '../../src/services/Billing';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import type { FakeSystem } from './FakeSystem';
 
-export type StoreAvailability = 'available' | 'failing' | 'unresponsive';
+type StoreAvailability = 'available' | 'failing' | 'unresponsive';
 
 export class FakeBilling implements Billing {
   /** Whether the store account owns Plus. A change is reported to the app. */

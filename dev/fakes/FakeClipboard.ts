@@ -6,8 +6,6 @@ import type { FakeSystem } from './FakeSystem';
 /** Models the native module, whose expiry runs without the app's timers. */
 export class FakeClipboard implements Clipboard {
   readonly text = new ValueStore('');
-  /** Some Android builds ignore a clear and accept a write. */
-  isClearIgnored = false;
   private cancelExpiry: Unsubscribe | null = null;
 
   constructor(private readonly system: FakeSystem) {}
@@ -17,7 +15,7 @@ export class FakeClipboard implements Clipboard {
     this.text.setValue(text);
     this.cancelExpiry = this.system.clock.startSystemTimer(timeoutMs, () => {
       if (!this.isReadable() || this.text.getValue() === text) {
-        this.text.setValue(this.isClearIgnored ? ' ' : '');
+        this.text.setValue('');
       }
     });
   }

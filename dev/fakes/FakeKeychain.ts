@@ -10,7 +10,7 @@ import type { FakeAppLifecycle } from './FakeAppLifecycle';
 import type { FakeDisk } from './FakeDisk';
 import { deleteEntry, setEntry } from './storeEntries';
 
-export type PromptResult = 'success' | KeychainErrorReason;
+type PromptResult = 'success' | KeychainErrorReason;
 
 interface StoredItem {
   secret: Uint8Array;

@@ -9,7 +9,7 @@ import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import type { FakeSystem } from './FakeSystem';
 import { FakeUrlQueue } from './FakeUrlQueue';
 
-export type PostedNotification = LocalNotification & DisplayedNotification;
+type PostedNotification = LocalNotification & DisplayedNotification;
 
 export class FakeNotifications implements Notifications {
   /** Newest first. */

@@ -44,7 +44,7 @@ import { FakeWatch } from './FakeWatch';
 export const FAKE_STORE_URL = 'https://pass.doorpin.example';
 
 /** What differs between the browser and Node. */
-export interface FakePhoneHost {
+interface FakePhoneHost {
   cloud: FakeCloud;
   cryptography: Cryptography;
   disk: FakeDisk;

@@ -20,7 +20,7 @@ export interface ShortcutsPayload {
   places: PlaceLink[];
 }
 
-export interface WatchCode {
+interface WatchCode {
   label: string;
   value: string;
   /** Epoch milliseconds from which the watch omits the code. */

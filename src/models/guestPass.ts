@@ -20,7 +20,10 @@ export interface PassLink {
 /** A pass that this phone created. */
 export interface GuestPass extends LiveRevision<'guestPass'>, PassLink {
   placeId: string;
-  /** At creation. It names a tombstone for a pass of recovered codes. */
+  /**
+   * The place's revision at creation. For a pass of recovered codes that is
+   * already a tombstone, which must not revoke the pass.
+   */
   placeRevisionId: string | null;
   codeIds: string[];
   /** Detects an edited code. Null once the store's record is deleted. */

@@ -17,7 +17,7 @@ import type { Place } from './place';
 import type { Tombstone } from './record';
 
 /** A record of one of the types that a sync or a backup carries. */
-export type PortableRecord = Place | Code | Photo | Tombstone;
+type PortableRecord = Place | Code | Photo | Tombstone;
 
 const ID_PATTERN = /^[\w-]{21}$/;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;

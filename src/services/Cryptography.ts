@@ -4,7 +4,7 @@ export interface AesGcmParameters {
   additionalData: Uint8Array;
 }
 
-export interface AesGcmOutput {
+interface AesGcmOutput {
   ciphertext: Uint8Array;
   tag: Uint8Array;
 }

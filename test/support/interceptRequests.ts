@@ -4,7 +4,7 @@ import {
 } from '../../src/services/RemoteStore';
 import type { TestPhone } from './createTestPhone';
 
-export interface StoreRequest {
+interface StoreRequest {
   method: 'put' | 'get' | 'delete' | 'list';
   /** Empty for `list`. */
   recordName: string;

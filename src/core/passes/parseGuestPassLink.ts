@@ -9,11 +9,13 @@ const PERCENT_ESCAPE_PATTERN = /%(?:25)*([0-9a-f]{2})/gi;
 /** Markdown's backslash, the soft hyphen and the zero-width space. */
 const INSERTED_CHARACTER_PATTERN = /[\\\u00AD\u200B]/g;
 
+/** Includes the `>` marks of a quoted reply. */
+const WHITE_SPACE_PATTERN = /\s[\s>]*/g;
+
 /**
- * The white space of a wrapped line, with a quoted-printable `=` or a reply's
- * `>`. It must precede something that is not a word or a number: a run with a
- * capital after a lowercase letter or a digit. Otherwise a sentence could
- * complete a truncated link.
+ * A space, with any quoted-printable `=`, before the rest of a wrapped link.
+ * Unlike a word, base64url has a capital after a lowercase letter or a digit,
+ * so a sentence does not complete a truncated link.
  */
 const LINE_WRAP_PATTERN = /[=]? (?=[\w.-]*[a-z0-9][A-Z])/g;
 
@@ -27,7 +29,7 @@ export function parseGuestPassLink(text: string): PassLink | null {
       String.fromCharCode(parseInt(hexDigits, 16)),
     )
     .replace(INSERTED_CHARACTER_PATTERN, '')
-    .replace(/\s[\s>]*/g, ' ')
+    .replace(WHITE_SPACE_PATTERN, ' ')
     .replace(LINE_WRAP_PATTERN, '');
   const match = FRAGMENT_PATTERN.exec(plainText);
   return match && { recordName: match[1], passKey: match[2] };

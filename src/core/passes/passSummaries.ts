@@ -1,4 +1,5 @@
 import type { GuestPass } from '../../models/guestPass';
+import type { LiveRecord } from '../../models/record';
 import type { Cryptography } from '../../services/Cryptography';
 import { compareByCreation } from '../vault/recordOrder';
 import type { Vault } from '../vault/Vault';
@@ -26,6 +27,10 @@ export interface GuestPassSummary extends PassSummary {
   hasOldCode: boolean;
 }
 
+function compareNewestFirst(first: LiveRecord, second: LiveRecord): number {
+  return compareByCreation(second, first);
+}
+
 /** Lists the passes whose upload succeeded, newest first. */
 export function listGuestPassSummaries(
   cryptography: Cryptography,
@@ -44,8 +49,7 @@ export function listGuestPassSummaries(
   return vault
     .listRecords('guestPass')
     .filter(pass => pass.storeState !== 'unconfirmed')
-    .sort(compareByCreation)
-    .reverse()
+    .sort(compareNewestFirst)
     .map(pass => ({
       id: pass.id,
       label: pass.label,
@@ -65,8 +69,7 @@ export function listReceivedPassSummaries(
 ): PassSummary[] {
   return vault
     .listRecords('receivedPass')
-    .sort(compareByCreation)
-    .reverse()
+    .sort(compareNewestFirst)
     .map(pass => ({
       id: pass.id,
       label: pass.label,

@@ -12,9 +12,11 @@ import { updateRegions } from './updateRegions';
 
 /** Applies the background index and fixes. Its calls must not overlap. */
 export class RegionMonitor {
-  /** The regions of all eligible places, now and at the last fix. */
+  /** The regions of all eligible places. */
   private candidates: Region[] = [];
+  /** The value of `candidates` when a fix last ranked them. */
   private rankedCandidates: Region[] | null = null;
+  /** The regions that are selected for registration. */
   private regions: Region[] = [];
   /** The regions registered since the last `reportInferredCrossings`. */
   private readonly addedIds: string[] = [];

@@ -37,7 +37,10 @@ export class ReminderEngine {
   private readonly monitor: RegionMonitor;
   /** Fixes are awaited outside this queue, so an entry never waits for one. */
   private readonly queue = new TaskQueue();
-  /** A launch that an event causes shares its fix and counts as its movement. */
+  /**
+   * The events that await a fix. When an event starts the process, the launch's
+   * refresh can apply the fix first, and must then report the event's crossings.
+   */
   private readonly pendingEvents = new Set<GeofencingEvent>();
   private pendingFix: Promise<LocationFix | null> | null = null;
 

@@ -95,6 +95,9 @@ export class ReminderNotifier {
   private async handleExit(placeId: string): Promise<void> {
     const { clock, notifications } = this.services;
     await notifications.removeNotifications([placeId]);
-    await this.history.updateEntry(placeId, { lastExitAt: clock.getTime() });
+    const { lastReminderAt } = await this.history.readEntry(placeId);
+    if (lastReminderAt !== null) {
+      await this.history.updateEntry(placeId, { lastExitAt: clock.getTime() });
+    }
   }
 }

@@ -3,7 +3,10 @@ import type { HistoryEntry } from './ReminderHistory';
 
 const INTERVAL_AFTER_EXIT_MS = 10 * MINUTE_MS;
 
-/** Two entries in a row: the exit is late or lost, and can be seconds old. */
+/**
+ * Longer, because two consecutive entries have an unreported exit between them,
+ * which can have happened only seconds ago.
+ */
 const INTERVAL_AFTER_ENTRY_MS = HOUR_MS;
 
 /** False before a first reminder, and when the clock has moved backwards. */

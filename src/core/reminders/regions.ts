@@ -9,7 +9,10 @@ export const RELIABLE_RADIUS_M = 200;
 /** A less accurate fix is no evidence that the phone is inside a region. */
 const MAX_ENTRY_ACCURACY_M = 200;
 
-/** The system can report an entry well before the edge, and reports it once. */
+/**
+ * The system can report an entry well before the edge and never repeats it, so
+ * an exit inferred any nearer could remove the code before the arrival.
+ */
 const MIN_EXIT_DISTANCE_M = 500;
 
 export function buildRegion(entry: IndexEntry): Region {

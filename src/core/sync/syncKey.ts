@@ -12,7 +12,7 @@ const SECRET_LENGTH = KEY_LENGTH - GROUP_LENGTH;
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g;
 const ALPHABET_PATTERN = /^[0-9A-HJKMNP-TV-Z]*$/;
 
-export type SyncKeyError = 'character' | 'tooShort' | 'tooLong' | 'checksum';
+type SyncKeyError = 'character' | 'tooShort' | 'tooLong' | 'checksum';
 
 type ParsedSyncKey = { secret: Uint8Array } | { error: SyncKeyError };
 

@@ -1,7 +1,7 @@
 import type { Settings } from '../../models/settings';
 import type { RevisionKey } from './remoteId';
 
-export type SyncFailure =
+type SyncFailure =
   | 'offline'
   | 'unreachable'
   | 'refused'

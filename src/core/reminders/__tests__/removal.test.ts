@@ -114,16 +114,29 @@ describe('history', () => {
   it('stores the times of an entry as ciphertext', async () => {
     const phone = await createArrivedPhone();
 
+    const entry = await getRuntime(phone).reminders.history.readEntry('home');
     const file = Buffer.from(phone.database.flushFile());
 
     expect(listHistoryRows(phone)).toEqual([{ place_id: 'home' }]);
-    expect(file.includes(String(phone.clock.getTime()))).toBe(false);
+    expect(entry.lastReminderAt).toBe(1_799_401_260_001);
+    expect(file.includes('1799401260001')).toBe(false);
   });
 
   it('is deleted with its place', async () => {
     const phone = await createArrivedPhone();
 
     deletePlace(getRuntime(phone).vault, 'home');
+    await runPendingTasks();
+
+    expect(listHistoryRows(phone)).toEqual([]);
+  });
+
+  it('gets no row from a delayed exit of a deleted place', async () => {
+    const phone = await createArrivedPhone();
+    deletePlace(getRuntime(phone).vault, 'home');
+    await runPendingTasks();
+
+    phone.geofencing.delivery.sendEvent({ type: 'exit', regionId: 'home' });
     await runPendingTasks();
 
     expect(listHistoryRows(phone)).toEqual([]);
