@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import type { Backup, BackupRecord } from '../../models/backup';
-import type { Place } from '../../models/place';
+import type { Category, Place } from '../../models/place';
 import { readPhotoData } from '../vault/readPhotoData';
 import { isNewerRevision } from '../vault/recordOrder';
 import type { Vault } from '../vault/Vault';
@@ -10,6 +10,7 @@ export interface RestoreItem {
   /** Stays the same when the backup is planned again. */
   key: string;
   name: string;
+  category: Category;
   /** `deleted` records were deleted on this phone after the backup. */
   status: 'added' | 'updated' | 'deleted';
   records: BackupRecord[];
@@ -57,8 +58,13 @@ export function planRestore(vault: Vault, backup: Backup): RestoreItem[] {
     const place = placesById.get(placeId);
     const status = selectStatus(vault, record, place);
     const key = status === 'deleted' ? `deleted:${placeId}` : placeId;
-    const name = place?.name ?? i18n.t('places.recoveredCodes');
-    const item = itemsByKey.get(key) ?? { key, name, status, records: [] };
+    const item = itemsByKey.get(key) ?? {
+      key,
+      name: place?.name ?? i18n.t('places.recoveredCodes'),
+      category: place?.category ?? 'other',
+      status,
+      records: [],
+    };
     item.records.push(record);
     itemsByKey.set(key, item);
   }
