@@ -110,7 +110,10 @@ export class ReminderEngine {
       this.notifier.removeReminders(id => placeIds.includes(id)),
     );
     const status = await this.applyIndex(null);
-    if (status !== 'stopped' && this.monitor.isFixRequired()) {
+    if (
+      status === 'failed' ||
+      (status === 'monitoring' && this.monitor.isFixRequired())
+    ) {
       await this.applyFreshFix();
     }
   }

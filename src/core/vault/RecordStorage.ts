@@ -39,6 +39,14 @@ export class RecordStorage {
     return { records, damagedKeys };
   }
 
+  /** Decrypts every record, so call it only after an error. */
+  hasRevisions(records: VaultRecord[]): boolean {
+    const storedRevisionIds = new Set(
+      this.readRecords().records.map(record => record.revisionId),
+    );
+    return records.every(record => storedRevisionIds.has(record.revisionId));
+  }
+
   /** A photo's tombstone also deletes the photo's data. */
   writeRecord(record: VaultRecord): void {
     const { type, id } = record;

@@ -6,6 +6,7 @@ import type {
   RecordType,
   VaultRecord,
 } from '../../models/record';
+import { KeychainError } from '../../services/Keychain';
 import type { Services } from '../../services/Services';
 import { Emitter } from '../events/Emitter';
 import type { BackgroundIndex } from './BackgroundIndex';
@@ -62,6 +63,10 @@ export class Vault {
   loadRecords(cipher: BlobCipher): void {
     const storage = new RecordStorage(this.services.database, cipher);
     const { records, damagedKeys } = storage.readRecords();
+    // A key that decrypts no record is the wrong key.
+    if (records.length === 0 && damagedKeys.length > 0) {
+      throw new KeychainError('unavailable');
+    }
     this.storage = storage;
     this.damagedKeys = damagedKeys;
     this.records = new RecordSet();
@@ -153,7 +158,7 @@ export class Vault {
     }
     const placeIds = this.listAffectedPlaceIds(records);
 
-    runTransaction(database, () => {
+    const writeRows = (): void => {
       for (const record of records) {
         storage.writeRecord(record);
         const photoData = changes.photoData?.get(record.id);
@@ -165,7 +170,8 @@ export class Vault {
         const entry = this.buildPendingIndexEntry(placeId, pending);
         this.backgroundIndex.writeEntry(placeId, entry);
       }
-    });
+    };
+    runTransaction(database, writeRows, () => storage.hasRevisions(records));
 
     for (const record of records) {
       this.records.setRecord(record);

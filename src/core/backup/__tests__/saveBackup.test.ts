@@ -165,7 +165,7 @@ describe('saveBackup', () => {
   ])(
     'reports omittedCount=$omittedCount for a damaged $type',
     async ({ type, omittedCount }) => {
-      const phone = await createUnlockedPhone();
+      const phone = await createUnlockedPhone({ places: [buildPlace()] });
       phone.database.execute("INSERT INTO records VALUES (?, 'id', x'00')", [
         type,
       ]);
