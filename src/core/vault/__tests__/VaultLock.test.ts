@@ -56,6 +56,17 @@ it('does not report a lost key when the first key cannot be written', async () =
   );
 });
 
+it('reports a lost key when the key decrypts no record', async () => {
+  const { phone, vaultLock } = await createLockedVault();
+  const otherPhone = await createUnlockedPhone();
+
+  phone.keychain.items.setValue(otherPhone.keychain.items.getValue());
+
+  await expect(vaultLock.unlockVault()).rejects.toMatchObject({
+    reason: 'unavailable',
+  });
+});
+
 it('stays locked when a lock follows the prompt of a pending unlock', async () => {
   const { phone, vault, vaultLock } = await launchNewPhone();
   delayKeychainRead(phone, 'backgroundKey');
