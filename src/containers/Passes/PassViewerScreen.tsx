@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Spinner } from '../../components/Spinner';
-import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../models/routes';
+import { ExpiryBoundary } from './components/ExpiryBoundary';
 import { PassContent } from './components/PassContent';
 import { PassFailure } from './components/PassFailure';
 import { useViewedPass } from './hooks/useViewedPass';
@@ -21,16 +20,17 @@ export default function PassViewerScreen({
   function renderBody(): ReactNode {
     switch (pass.status) {
       case 'loading':
-        return (
-          <View
-            aria-busy
-            className='flex-1 items-center justify-center gap-3 pb-14'>
-            <Spinner size='large' />
-            <Text color='muted'>{t('passes.viewer.loading')}</Text>
-          </View>
-        );
+        return <LoadingState message={t('passes.viewer.loading')} />;
       case 'available':
-        return <PassContent pass={pass} />;
+        return (
+          <ExpiryBoundary
+            expiresAt={pass.expiresAt}
+            fallback={
+              <PassFailure status='unavailable' onRetry={reloadPass} />
+            }>
+            <PassContent pass={pass} />
+          </ExpiryBoundary>
+        );
       default:
         return <PassFailure status={pass.status} onRetry={reloadPass} />;
     }

@@ -32,9 +32,8 @@ export const passes = {
       'You changed the code after sharing it. To send the new one, create a new pass.',
   },
   shareAgain: 'Share again',
-  shareAgainNamed: 'Share again: {{label}}',
   sharePromptTitle: 'Share a guest pass',
-  shareFailed: 'Couldn’t open sharing. Use “Share again” to retry.',
+  shareFailed: 'Couldn’t open sharing. Your pass is saved: share it again.',
   revocation: {
     action: 'Revoke',
     actionNamed: 'Revoke {{label}}',
@@ -71,6 +70,7 @@ export const passes = {
     label: 'Label',
     labelPlaceholder: 'Optional. Your guest sees it too.',
     activePasses: 'Active passes',
+    shareAgainHint: 'Tap a pass to share it again.',
     submit: 'Create and share',
     failures: {
       offline: 'You’re offline. Connect to create the pass.',

@@ -62,14 +62,24 @@ describe('a pass shared by you', () => {
     expect(screen.getByText('Old code')).toBeOnTheScreen();
   });
 
-  it('shows "Revoking" until the store confirms', async () => {
+  async function revokePassOffline() {
     const { owner } = await renderOwnerTab();
     await changePhoneState(() => owner.network.isOnline.setValue(false));
     await pressButton('Weekend visit, Maple Court · 1 day left');
-    await pressButton('Revoke Weekend visit');
+    await pressButton('Revoke');
     await pressButton('Revoke pass');
+    return owner;
+  }
+
+  it('shows "Revoking" while the phone is offline', async () => {
+    await revokePassOffline();
+
     expect(screen.getByText('Revoking')).toBeOnTheScreen();
     expect(screen.getByText('Works until you’re online')).toBeOnTheScreen();
+  });
+
+  it('shows "Revoked" once the store confirms', async () => {
+    const owner = await revokePassOffline();
 
     await changePhoneState(() => owner.network.isOnline.setValue(true));
 

@@ -141,28 +141,49 @@ it('keeps the form across a lock', async () => {
   expect(screen.getByRole('checkbox', { name: 'Street door' })).toBeChecked();
 });
 
-it('shares a pass again after the share sheet failed', async () => {
+it('reports that the share sheet failed to open', async () => {
   const phone = await renderShareScreen();
   jest.spyOn(phone.shareSheet, 'shareText').mockRejectedValueOnce(new Error());
+
   await pressButton('Create and share');
+
   expect(screen.getByText(/^Couldn’t open sharing/)).toBeOnTheScreen();
-
-  await pressButton('Share again: Guest pass');
-
-  expect(phone.shareSheet.lastMessage.getValue()).toContain('/pass#');
 });
 
-it.each(['Create and share', 'Share again: Guest pass'])(
-  'requires a prompt for "%s" after 60 seconds',
-  async buttonName => {
+it('requires a prompt to create a pass after 60 seconds', async () => {
+  const phone = await renderShareScreen();
+  await changePhoneState(() => phone.clock.skipTime(61_000));
+  phone.keychain.nextPromptResult.setValue('cancelled');
+
+  await pressButton('Create and share');
+
+  expect(listPasses(phone)).toEqual([]);
+});
+
+describe('an active pass', () => {
+  async function renderPassDetails() {
     const phone = await renderShareScreen();
     await pressButton('Create and share');
     phone.shareSheet.lastMessage.setValue(null);
+    await pressButton('Guest pass, 1 code · 1 day left');
+    return phone;
+  }
+
+  it('can be shared again', async () => {
+    const phone = await renderPassDetails();
+
+    await pressButton('Share again');
+
+    expect(phone.shareSheet.lastMessage.getValue()).toContain('/pass#');
+  });
+
+  it('requires a prompt to be shared again after 60 seconds', async () => {
+    const phone = await renderPassDetails();
     await changePhoneState(() => phone.clock.skipTime(61_000));
     phone.keychain.nextPromptResult.setValue('cancelled');
 
-    await pressButton(buttonName);
+    await pressButton('Share again');
 
     expect(phone.shareSheet.lastMessage.getValue()).toBeNull();
-  },
-);
+  });
+});

@@ -5,7 +5,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
+import { Button, type ButtonProps } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
@@ -34,6 +34,25 @@ export function PassFailure({ status, onRetry }: PassFailureProps): ReactNode {
   const title = t(`passes.viewer.${status}.title`);
   useAnnouncement(title);
 
+  function selectAction(): ButtonProps {
+    switch (status) {
+      case 'offline':
+      case 'unreachable':
+        return { label: t('common.tryAgain'), onPress: onRetry };
+      case 'incomplete':
+        return {
+          label: t('passes.viewer.pasteLink'),
+          onPress: () => setIsLinkSheetOpen(true),
+        };
+      default:
+        return {
+          label: t('common.done'),
+          variant: 'secondary',
+          onPress: navigation.goBack,
+        };
+    }
+  }
+
   return (
     <>
       <ScreenScrollView>
@@ -44,20 +63,7 @@ export function PassFailure({ status, onRetry }: PassFailureProps): ReactNode {
         />
       </ScreenScrollView>
       <ScreenFooter>
-        {(status === 'offline' || status === 'unreachable') && (
-          <Button label={t('common.tryAgain')} onPress={onRetry} />
-        )}
-        {status === 'incomplete' && (
-          <Button
-            label={t('passes.viewer.pasteLink')}
-            onPress={() => setIsLinkSheetOpen(true)}
-          />
-        )}
-        <Button
-          label={t('common.done')}
-          variant='secondary'
-          onPress={navigation.goBack}
-        />
+        <Button {...selectAction()} />
       </ScreenFooter>
       <PassLinkSheet
         isOpen={isLinkSheetOpen}

@@ -5,20 +5,25 @@ import { useTranslation } from 'react-i18next';
 
 import type { BadgeProps } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
+import type { RowContentProps } from '../../../components/RowContent';
 import { hasEnded } from '../../../core/passes/passStatus';
 import type { PassSummary } from '../../../core/passes/passSummaries';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
 import { useIsConnected } from '../hooks/useIsConnected';
 
-interface PassRowProps {
+export interface PassRowProps extends Pick<RowContentProps, 'trailing'> {
   pass: PassSummary & { hasOldCode?: boolean };
   /** Precedes the remaining time in the subtitle. */
   detail?: string;
   onPress?: () => void;
 }
 
-export function PassRow({ pass, detail, onPress }: PassRowProps): ReactNode {
+export function PassRow({
+  pass,
+  detail,
+  ...rowProps
+}: PassRowProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const formatter = useFormatter();
@@ -58,7 +63,7 @@ export function PassRow({ pass, detail, onPress }: PassRowProps): ReactNode {
       title={pass.label}
       subtitle={buildSubtitle()}
       badge={buildBadge()}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

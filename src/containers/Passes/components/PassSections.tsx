@@ -10,8 +10,8 @@ import type { PassSummary } from '../../../core/passes/passSummaries';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { PassLists } from '../hooks/usePassLists';
+import { GuestPassSection } from './GuestPassSection';
 import { PassRow } from './PassRow';
-import { SharedPasses } from './SharedPasses';
 
 export function PassSections({
   guestPasses,
@@ -48,7 +48,11 @@ export function PassSections({
           <Card>{receivedRows}</Card>
         </Section>
       )}
-      <SharedPasses passes={guestPasses.filter(pass => !hasEnded(pass))} />
+      <GuestPassSection
+        title={t('passes.sections.shared')}
+        passes={guestPasses.filter(pass => !hasEnded(pass))}
+        formatDetail={pass => pass.placeName}
+      />
       {endedRows.length > 0 && (
         <Section title={t('passes.sections.ended')}>
           <Card>{endedRows}</Card>

@@ -1,11 +1,8 @@
 import { useEffect, useId } from 'react';
 import { useQuery } from '@tanstack/react-query';
 
-import { SECOND_MS } from '../../../constants/durations';
 import { fetchPass, type FetchedPass } from '../../../core/passes/fetchPass';
 import { parseGuestPassLink } from '../../../core/passes/parseGuestPassLink';
-import { isExpired } from '../../../core/places/expiry';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useServices } from '../../../hooks/useServices';
 import type { RootStackParamList } from '../../../models/routes';
@@ -24,7 +21,6 @@ export function useViewedPass(params: RootStackParamList['PassViewer']): {
   const services = useServices();
   const { vault } = useRuntime();
   const isConnected = useIsConnected();
-  const now = useCurrentTime(SECOND_MS);
 
   // The key is unique to this screen, so no opening reuses an earlier answer.
   const { data, isError, refetch } = useQuery({
@@ -57,9 +53,6 @@ export function useViewedPass(params: RootStackParamList['PassViewer']): {
 
   // A failed refetch keeps `data`: a guest can lose the signal at the door.
   function selectPass(): ViewedPass {
-    if (data?.status === 'available' && isExpired(data, now)) {
-      return { status: 'unavailable' };
-    }
     if (data === undefined && isError) {
       return { status: isConnected ? 'unreachable' : 'offline' };
     }
