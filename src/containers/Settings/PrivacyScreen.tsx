@@ -1,30 +1,34 @@
 import type { ReactNode } from 'react';
+import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
+import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Server from 'lucide-react-native/icons/server';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
 import type { ScreenProps } from '../../models/routes';
+import { PrivacyTopic } from './components/PrivacyTopic';
 
 const SECTIONS = [
   {
     name: 'onPhone',
     topics: [
       { name: 'encryption', icon: Lock },
-      { name: 'location', icon: MapPin },
       { name: 'reminders', icon: Bell },
+      { name: 'location', icon: MapPin },
+      { name: 'clipboard', icon: Copy },
     ],
   },
   {
@@ -32,12 +36,14 @@ const SECTIONS = [
     topics: [
       { name: 'passes', icon: Ticket },
       { name: 'sync', icon: RefreshCw },
-      { name: 'shortcuts', icon: Mic },
+      { name: 'backups', icon: Archive },
+      { name: 'companions', icon: Mic },
     ],
   },
   {
     name: 'others',
     topics: [
+      { name: 'server', icon: Server },
       { name: 'maps', icon: MapIcon },
       { name: 'purchases', icon: CreditCard },
     ],
@@ -62,12 +68,11 @@ export default function PrivacyScreen({
             title={t(`privacy.sections.${section.name}`)}>
             <Card>
               {section.topics.map(({ name, icon }) => (
-                <ListRow
+                <PrivacyTopic
                   key={name}
                   icon={icon}
-                  tone='tint'
                   title={t(`privacy.topics.${name}.title`)}
-                  subtitle={t(`privacy.topics.${name}.text`)}
+                  text={t(`privacy.topics.${name}.text`)}
                 />
               ))}
             </Card>
