@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { Spinner } from '../../components/Spinner';
 import type { ScreenProps } from '../../models/routes';
 import { ReminderCheckList } from './components/ReminderCheckList';
 import { TestReminderButton } from './components/TestReminderButton';
@@ -39,11 +39,7 @@ function ReminderCheckContent(): ReactNode {
     );
   }
   if (diagnosis.data === undefined || report.data === undefined) {
-    return (
-      <View aria-busy className='flex-1 justify-center'>
-        <Spinner size='large' />
-      </View>
-    );
+    return <LoadingState message={t('reminders.check.loading')} />;
   }
   return <ReminderCheckList diagnosis={diagnosis.data} {...report.data} />;
 }

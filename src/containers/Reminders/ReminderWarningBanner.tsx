@@ -3,29 +3,23 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { showErrorToast } from '../../components/toast';
 import { isEligible } from '../../core/reminders/eligibility';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSettingsLink } from '../../hooks/useAppSettingsLink';
 import { useServices } from '../../hooks/useServices';
 import { usePlaces } from '../../reducers/PlacesProvider';
 import { useReminderDiagnosis } from './hooks/useReminderDiagnosis';
 
 function LocationDeniedBanner(): ReactNode {
   const { t } = useTranslation();
-  const { permissions } = useServices();
-
-  function openSettings(): void {
-    permissions
-      .openAppSettings()
-      .catch(() => showErrorToast(t('reminders.actionFailed')));
-  }
+  const openAppSettings = useAppSettingsLink();
 
   return (
     <Banner
       icon={MapPinOff}
       title={t('reminders.locationDenied.title')}
       message={t('reminders.locationDenied.message')}
-      actions={[{ label: t('common.openSettings'), onPress: openSettings }]}
+      actions={[{ label: t('common.openSettings'), onPress: openAppSettings }]}
     />
   );
 }

@@ -42,12 +42,11 @@ export function buildLocationRow(
 }
 
 export function buildPrecisionRow(
-  { isLocationPrecise, location }: Preconditions,
+  { isLocationPrecise }: Preconditions,
   t: TFunction,
 ): PreconditionRow {
-  const problem = location === 'granted' ? 'preciseLocation' : 'location';
   return {
-    problem: isLocationPrecise ? null : problem,
+    problem: isLocationPrecise ? null : 'preciseLocation',
     content: {
       icon: LocateFixed,
       title: t('reminders.rows.preciseLocation'),

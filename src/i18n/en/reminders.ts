@@ -71,6 +71,7 @@ export const reminders = {
     expired: 'Expired',
   },
   check: {
+    loading: 'Checking your reminders…',
     readyTitle: 'Nothing to fix',
     readyMessage: 'This phone is set up to show codes on arrival.',
     problemCount_one: 'One thing to fix',
@@ -79,6 +80,7 @@ export const reminders = {
       'iPhone hides the code on the lock screen until it recognizes you, unless Show Previews is “Always”. It clears an old reminder only when Doorpin next runs.',
     watchedCount_one: 'Watching {{watchedCount}} of {{count}} place',
     watchedCount_other: 'Watching {{watchedCount}} of {{count}} places',
+    locationHint: 'No place is watched until you fix location above.',
     distantHint:
       'Your phone watches the nearest places and switches to others as you travel.',
     radiusHint:
@@ -92,7 +94,7 @@ export const reminders = {
   },
   test: {
     action: 'Send a test reminder',
-    sent: 'Test reminder sent',
+    sent: 'Test reminder sent.',
     failed: 'The test reminder wasn’t sent. Try again.',
   },
 };

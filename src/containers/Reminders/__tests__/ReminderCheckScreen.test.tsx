@@ -69,6 +69,17 @@ describe('preconditions', () => {
     expect(getRow('Precise location, Off')).toBeOnTheScreen();
   });
 
+  it('omits precise location while location is not allowed', async () => {
+    const phone = await renderReminderCheck();
+    const title = screen.getByText('Precise location');
+
+    await changePhoneState(() =>
+      phone.permissions.setStatus('location', 'blocked'),
+    );
+
+    expect(title).not.toBeOnTheScreen();
+  });
+
   it('opens the location switch when it is off', async () => {
     const phone = await renderReminderCheck();
     const openSettings = jest.spyOn(phone.location, 'openLocationSettings');
@@ -116,6 +127,14 @@ describe('places', () => {
     await changePhoneState(() => phone.location.isSwitchedOn.setValue(false));
 
     expect(getRow('Maple Court, Not watching')).toBeOnTheScreen();
+  });
+
+  it('says why no place is watched while location is off', async () => {
+    const phone = await renderReminderCheck();
+
+    await changePhoneState(() => phone.location.isSwitchedOn.setValue(false));
+
+    expect(screen.getByText(/^No place is watched until/)).toBeOnTheScreen();
   });
 
   it('shows the time of the last reminder', async () => {
@@ -174,7 +193,7 @@ describe('test reminder', () => {
     expect(listNotificationBodies(phone)).toEqual([
       'Example place: your code shows here',
     ]);
-    expect(screen.getByText('Test reminder sent')).toBeOnTheScreen();
+    expect(screen.getByText('Test reminder sent.')).toBeOnTheScreen();
   });
 
   it('is not reported as sent while notifications are blocked', async () => {
@@ -183,6 +202,6 @@ describe('test reminder', () => {
 
     await pressButton('Send a test reminder');
 
-    expect(screen.queryByText('Test reminder sent')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Test reminder sent.')).not.toBeOnTheScreen();
   });
 });

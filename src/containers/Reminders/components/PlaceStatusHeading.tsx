@@ -7,16 +7,21 @@ import type { PlaceStatus } from '../../../core/reminders/listPlaceStatuses';
 import { RELIABLE_RADIUS_M } from '../../../core/reminders/regions';
 import { useFormatter } from '../../../hooks/useFormatter';
 
+interface PlaceStatusHeadingProps {
+  rows: PlaceStatus[];
+  canMonitor: boolean;
+}
+
 /** Counts the watched places, with the hints that apply to them. */
 export function PlaceStatusHeading({
   rows,
-}: {
-  rows: PlaceStatus[];
-}): ReactNode {
+  canMonitor,
+}: PlaceStatusHeadingProps): ReactNode {
   const { t } = useTranslation();
   const distance = useFormatter().formatDistance(RELIABLE_RADIUS_M);
   const registeredRows = rows.filter(({ status }) => status === 'registered');
   const hints = [
+    !canMonitor && t('reminders.check.locationHint'),
     rows.some(({ status }) => status === 'distant') &&
       t('reminders.check.distantHint'),
     registeredRows.some(({ place }) => place.radiusM < RELIABLE_RADIUS_M) &&

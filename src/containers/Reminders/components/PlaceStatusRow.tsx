@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
+import {
+  CardSegment,
+  type CardSegmentProps,
+} from '../../../components/CardSegment';
 import { ListRow } from '../../../components/ListRow';
 import type { Tone } from '../../../components/tones';
 import type {
@@ -18,10 +20,8 @@ const STATUS_TONES: Partial<Record<RegionStatus, Tone>> = {
   expired: 'danger',
 };
 
-interface PlaceStatusRowProps extends PlaceStatus {
+interface PlaceStatusRowProps extends PlaceStatus, CardSegmentProps {
   lastReminderAt: number | null;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
 export function PlaceStatusRow({
@@ -46,12 +46,7 @@ export function PlaceStatusRow({
   }
 
   return (
-    <View
-      className={clsx(
-        'border-fill bg-surface',
-        isFirst ? 'rounded-t-card' : 'border-t',
-        isLast && 'rounded-b-card',
-      )}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
         title={place.name}
         subtitle={formatSubtitle()}
@@ -63,6 +58,6 @@ export function PlaceStatusRow({
           navigation.navigate('PlaceDetail', { placeId: place.id })
         }
       />
-    </View>
+    </CardSegment>
   );
 }

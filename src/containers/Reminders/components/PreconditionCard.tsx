@@ -22,9 +22,11 @@ export function PreconditionCard({
   const { t } = useTranslation();
   const { platform } = useServices().config;
   const selectAction = useProblemAction();
+  // The system offers the precision setting only once location is allowed.
+  const hasPrecisionRow = preconditions.location === 'granted';
   const rows = [
     buildLocationRow(preconditions, t),
-    buildPrecisionRow(preconditions, t),
+    ...(hasPrecisionRow ? [buildPrecisionRow(preconditions, t)] : []),
     buildNotificationsRow(preconditions, t),
   ];
 

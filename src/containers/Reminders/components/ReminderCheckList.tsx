@@ -75,7 +75,9 @@ export function ReminderCheckList({
         <View className='gap-3 pb-2 pt-1'>
           <DiagnosisBanner {...diagnosis} />
           <PreconditionCard preconditions={diagnosis.preconditions} />
-          {rows.length > 0 && <PlaceStatusHeading rows={rows} />}
+          {rows.length > 0 && (
+            <PlaceStatusHeading rows={rows} canMonitor={canMonitor} />
+          )}
         </View>
       }
       ListEmptyComponent={<NoPlacesCard />}
