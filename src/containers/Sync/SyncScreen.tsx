@@ -3,17 +3,16 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../models/routes';
 import { GetPlusRow } from './components/GetPlusRow';
-import { SyncKeyCard } from './components/SyncKeyCard';
+import { SyncKeySection } from './components/SyncKeySection';
 import { SyncKeySheet } from './components/SyncKeySheet';
 import { SyncNotices } from './components/SyncNotices';
 import { SyncNowButton } from './components/SyncNowButton';
@@ -24,7 +23,6 @@ export default function SyncScreen({
   navigation,
 }: ScreenProps<'Sync'>): ReactNode {
   const { t } = useTranslation();
-  const { platform } = useServices().config;
   const { isPlus, syncOn } = useSettings();
   const availability = useSyncAvailability();
   const [isKeySheetOpen, setIsKeySheetOpen] = useState(false);
@@ -37,19 +35,16 @@ export default function SyncScreen({
           <SyncSwitchRow />
           {!isPlus && <GetPlusRow />}
         </Card>
-        <SyncNotices />
-        {syncOn && <SyncNowButton />}
-        <Text variant='caption' color='muted' className='px-1'>
-          {t('sync.privacy')}
-        </Text>
         {syncOn && (
-          <Section title={t('sync.key.section')}>
-            {/* Remounting masks a key that the sheet may replace. */}
-            <SyncKeyCard key={String(isKeySheetOpen)} />
+          <>
+            <SyncNotices />
+            <SyncNowButton />
             <Text variant='caption' color='muted' className='px-1'>
-              {t(`sync.key.help.${platform}`)}
+              {t('sync.privacy')}
             </Text>
-          </Section>
+            {/* Remounting masks a key that the sheet may replace. */}
+            <SyncKeySection key={String(isKeySheetOpen)} />
+          </>
         )}
         {availability === 'available' && (
           <Card>
@@ -60,6 +55,12 @@ export default function SyncScreen({
               onPress={() => setIsKeySheetOpen(true)}
             />
           </Card>
+        )}
+        {!syncOn && (
+          <EmptyState
+            title={t('sync.intro.title')}
+            message={t('sync.intro.message')}
+          />
         )}
       </ScreenScrollView>
       <SyncKeySheet

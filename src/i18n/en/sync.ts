@@ -8,6 +8,11 @@ export const sync = {
   enableFailed: 'Couldn’t turn on sync. Try again.',
   privacy:
     'Places, codes and photos are encrypted before they leave this phone. Only your devices can read them. Turning sync off keeps everything here.',
+  intro: {
+    title: 'Your codes on every device',
+    message:
+      'Add a place on one and it appears on the others. Everything is encrypted first, so only your devices can read it.',
+  },
   status: {
     off: 'Off',
     syncing: 'Syncing…',
@@ -92,6 +97,7 @@ export const sync = {
     replaceMessage:
       'If another device stops syncing, enter the new key there too.',
     label: 'Sync key',
+    placeholder: '9 groups of 4 characters',
     submit: 'Link this phone',
     done: 'Sync key accepted.',
     errors: {

@@ -148,16 +148,38 @@ describe('entering a sync key', () => {
   });
 });
 
-it('explains a failed sync and retries it', async () => {
+describe('a refused sync', () => {
+  async function renderRefusedSync() {
+    const phone = await renderSyncScreen(await createFirstPhone());
+    phone.storeConnection.behavior.setValue('refusal');
+    await pressButton('Sync now');
+    return phone;
+  }
+
+  it('is explained', async () => {
+    await renderRefusedSync();
+
+    expect(screen.getByText('Sync wasn’t allowed')).toBeOnTheScreen();
+  });
+
+  it('can be retried', async () => {
+    const phone = await renderRefusedSync();
+    phone.storeConnection.behavior.setValue('normal');
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Last synced today at 9:41')).toBeOnTheScreen();
+  });
+});
+
+it('does not offer to show a sync key that is missing', async () => {
   const phone = await renderSyncScreen(await createFirstPhone());
-  phone.storeConnection.behavior.setValue('refusal');
+  const button = screen.getByRole('button', { name: 'Show sync key' });
+  phone.syncedKeychain.accountName.setValue('Account B');
+
   await pressButton('Sync now');
-  expect(screen.getByText('Sync wasn’t allowed')).toBeOnTheScreen();
 
-  phone.storeConnection.behavior.setValue('normal');
-  await pressButton('Try again');
-
-  expect(screen.getByText('Last synced today at 9:41')).toBeOnTheScreen();
+  expect(button).not.toBeOnTheScreen();
 });
 
 it('reports a remote record that it cannot read', async () => {

@@ -69,6 +69,7 @@ export function SyncKeyForm({ draftRef, onDone }: SyncKeyFormProps): ReactNode {
       <TextField
         {...PRIVATE_INPUT_PROPS}
         label={t('sync.join.label')}
+        placeholder={t('sync.join.placeholder')}
         value={text}
         error={error}
         isMonospace

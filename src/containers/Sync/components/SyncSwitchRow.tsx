@@ -4,10 +4,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '../../../components/SwitchRow';
-import { saveOrShowError, showErrorToast } from '../../../components/toast';
+import { showErrorToast } from '../../../components/toast';
 import { enableSyncWithStoredSecret } from '../../../core/sync/syncSetup';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useServices } from '../../../hooks/useServices';
+import { useSettingsUpdate } from '../../../hooks/useSettings';
 import { useSyncAvailability } from '../hooks/useSyncAvailability';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { SyncKeySheet } from './SyncKeySheet';
@@ -19,6 +20,7 @@ export function SyncSwitchRow(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const runtime = useRuntime();
+  const updateSettings = useSettingsUpdate();
   const status = useSyncStatus();
   const availability = useSyncAvailability();
   const [openSheet, setOpenSheet] = useState<'setup' | 'key' | null>(null);
@@ -41,7 +43,7 @@ export function SyncSwitchRow(): ReactNode {
   }
 
   function turnSyncOff(): void {
-    saveOrShowError(() => runtime.settings.updateSettings({ syncOn: false }));
+    updateSettings({ syncOn: false });
   }
 
   return (
