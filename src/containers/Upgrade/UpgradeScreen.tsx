@@ -2,27 +2,20 @@ import { useEffect, type ReactNode } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { MAX_FREE_CODE_COUNT } from '../../constants/limits';
 import { useSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../models/routes';
 import { PlusBenefits } from './components/PlusBenefits';
 import { PlusCard } from './components/PlusCard';
+import { PurchaseBanner } from './components/PurchaseBanner';
 import { PurchaseButtons } from './components/PurchaseButtons';
 import { usePurchase } from './hooks/usePurchase';
-
-const NOTICE_TONES = {
-  unavailable: 'warning',
-  pending: 'tint',
-  cancelled: 'neutral',
-  failed: 'danger',
-  nothingToRestore: 'neutral',
-} as const;
 
 export default function UpgradeScreen({
   navigation,
@@ -36,6 +29,7 @@ export default function UpgradeScreen({
   const notice = isPlus ? null : purchase.notice;
   const offerMessage = t(
     hasPendingSave ? 'upgrade.pendingSaveMessage' : 'upgrade.message',
+    { codeCount: MAX_FREE_CODE_COUNT },
   );
 
   // The form underneath completes its save when it regains focus.
@@ -48,14 +42,9 @@ export default function UpgradeScreen({
   return (
     <Screen>
       <ScreenHeader backIcon='close' onBack={navigation.goBack} />
+      {/* The key scrolls each new notice into view. */}
       <ScreenScrollView key={notice}>
-        {notice && (
-          <Banner
-            tone={NOTICE_TONES[notice]}
-            title={t(`upgrade.notices.${notice}.title`)}
-            message={t(`upgrade.notices.${notice}.message`)}
-          />
-        )}
+        {notice && <PurchaseBanner notice={notice} />}
         <PlusCard />
         <ScreenIntro
           title={t(isPlus ? 'upgrade.ownedTitle' : 'upgrade.title')}

@@ -2,9 +2,9 @@ export const upgrade = {
   plus: 'Plus',
   cardFooter: 'Pay once · keep forever',
   title: 'Room for every door',
-  message: 'The free version holds 3 codes. Plus has no limit.',
+  message: 'The free version holds {{codeCount}} codes. Plus has no limit.',
   pendingSaveMessage:
-    'The free version holds 3 codes. What you entered is saved as soon as you upgrade.',
+    'The free version holds {{codeCount}} codes. What you entered is saved as soon as you upgrade.',
   ownedTitle: 'You have Plus',
   ownedMessage: 'Thank you. It’s yours for good, with nothing more to pay.',
   activated: 'Plus is on. Thank you!',
@@ -18,7 +18,7 @@ export const upgrade = {
   },
   loadingPrice: 'Getting the price',
   buy: 'Buy for {{price}}',
-  buying: 'Waiting for the store',
+  waiting: 'Waiting for the store',
   restore: 'Restore purchase',
   restored: 'Plus is restored.',
   notices: {

@@ -39,8 +39,9 @@ export function AboutCard(): ReactNode {
       <ListRow
         icon={ReceiptText}
         title={t('upgrade.restore')}
+        subtitle={isRestoring ? t('upgrade.waiting') : undefined}
         trailing={isRestoring && <Spinner />}
-        onPress={restorePurchase}
+        onPress={() => !isRestoring && restorePurchase()}
       />
       <ListRow
         icon={ShieldCheck}

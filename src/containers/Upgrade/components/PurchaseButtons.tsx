@@ -22,7 +22,7 @@ export function PurchaseButtons({
         <Button label={t('common.tryAgain')} onPress={purchase.reloadPrice} />
       ) : (
         <Button
-          label={isBuying ? t('upgrade.buying') : priceLabel}
+          label={isBuying ? t('upgrade.waiting') : priceLabel}
           isLoading={price === undefined || isBuying}
           isDisabled={isRestoring}
           onPress={purchase.startPurchase}

@@ -12,7 +12,8 @@ import {
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useServices } from '../../../hooks/useServices';
 
-type PurchaseNotice = 'pending' | 'cancelled' | 'failed' | RestoreFailure;
+export type PurchaseNotice =
+  'pending' | 'cancelled' | 'failed' | RestoreFailure;
 
 export interface Purchase extends PurchaseRestore {
   /** Undefined while loading and when the store is unavailable. */
