@@ -8,6 +8,7 @@ export const backup = {
   emptyTitle: 'Nothing to back up yet',
   emptyMessage: 'Add a code first, or bring your codes back from a backup.',
   passphrase: 'Passphrase',
+  passphrasePlaceholder: 'At least {{minLength}} characters',
   confirmation: 'Passphrase again',
   passphraseHint:
     'A few unrelated words work well. Write them down: without them nobody can open the backup, not even us.',

@@ -16,15 +16,17 @@ import {
   flushUpdates,
   pressButton,
   pressControl,
-  typeText,
 } from '../../../../test/support/userActions';
 import {
-  GOLDEN_PASSPHRASE,
   patchGoldenHeader,
   readGoldenFile,
 } from '../../../core/backup/__tests__/goldenBackup';
 import { deletePlace } from '../../../core/places/deletePlace';
-import { lockAppDuringPicker, pressButtonAndDeriveKey } from './backupActions';
+import {
+  chooseFile,
+  lockAppDuringPicker,
+  openGoldenBackup,
+} from './backupActions';
 
 async function openRestoreFromSettings() {
   await pressControl('tab', 'Settings');
@@ -44,20 +46,6 @@ async function renderKeyLossRestore() {
   await renderApp(phone);
   await pressButton('Restore a backup');
   return phone;
-}
-
-async function chooseFile(phone: TestPhone, bytes: Uint8Array) {
-  phone.files.fileToPick = { name: 'backup.doorpin', bytes };
-  await pressButton('Choose backup file');
-}
-
-async function openGoldenBackup(
-  phone: TestPhone,
-  passphrase = GOLDEN_PASSPHRASE,
-) {
-  await chooseFile(phone, readGoldenFile());
-  await typeText('Passphrase', passphrase);
-  await pressButtonAndDeriveKey('Open backup');
 }
 
 async function restoreGoldenBackup(phone: TestPhone) {

@@ -5,7 +5,12 @@ import type { TestPhone } from '../../../../test/support/createTestPhone';
 import {
   flushUpdates,
   pressButton,
+  typeText,
 } from '../../../../test/support/userActions';
+import {
+  GOLDEN_PASSPHRASE,
+  readGoldenFile,
+} from '../../../core/backup/__tests__/goldenBackup';
 
 /** scrypt runs on another thread, which fake timers do not wait for. */
 export async function pressButtonAndDeriveKey(name: string) {
@@ -17,6 +22,20 @@ export async function pressButtonAndDeriveKey(name: string) {
   deriveKey.mockRestore();
   await flushUpdates();
   await flushUpdates();
+}
+
+export async function chooseFile(phone: TestPhone, bytes: Uint8Array) {
+  phone.files.fileToPick = { name: 'backup.doorpin', bytes };
+  await pressButton('Choose backup file');
+}
+
+export async function openGoldenBackup(
+  phone: TestPhone,
+  passphrase = GOLDEN_PASSPHRASE,
+) {
+  await chooseFile(phone, readGoldenFile());
+  await typeText('Passphrase', passphrase);
+  await pressButtonAndDeriveKey('Open backup');
 }
 
 /** Makes the file picker keep the app in the background until it locks. */

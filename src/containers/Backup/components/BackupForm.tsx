@@ -4,20 +4,21 @@ import { useFormik } from 'formik';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenIntro } from '../../../components/ScreenIntro';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { Text } from '../../../components/Text';
 import type { SavedBackup } from '../../../core/backup/saveBackup';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { backupFormSchema } from '../../../models/backup';
+import {
+  backupFormSchema,
+  MIN_PASSPHRASE_LENGTH,
+} from '../../../models/backup';
 import { useBackupSave } from '../hooks/useBackupSave';
 import { BackupErrorBanner } from './BackupErrorBanner';
 import { PassphraseField } from './PassphraseField';
-import { ProgressBar } from './ProgressBar';
+import { ProgressFooter } from './ProgressFooter';
 
 export function BackupForm({
   onSaved,
@@ -26,6 +27,7 @@ export function BackupForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const passphraseRef = useRef<TextInput>(null);
   const confirmationRef = useRef<TextInput>(null);
   const { startBackup, isPending, percent, error } = useBackupSave(onSaved);
   const form = useFormik({
@@ -42,6 +44,16 @@ export function BackupForm({
   async function submitForm(arePhotosIncluded: boolean): Promise<void> {
     await form.setFieldValue('arePhotosIncluded', arePhotosIncluded);
     await form.submitForm();
+    focusFirstInvalidField(await form.validateForm());
+  }
+
+  /** Focusing also scrolls the field and its error into view. */
+  function focusFirstInvalidField(errors: typeof form.errors): void {
+    if (errors.passphrase) {
+      passphraseRef.current?.focus();
+    } else if (errors.confirmation) {
+      confirmationRef.current?.focus();
+    }
   }
 
   return (
@@ -58,7 +70,11 @@ export function BackupForm({
           />
         )}
         <PassphraseField
+          ref={passphraseRef}
           label={t('backup.passphrase')}
+          placeholder={t('backup.passphrasePlaceholder', {
+            minLength: MIN_PASSPHRASE_LENGTH,
+          })}
           value={form.values.passphrase}
           error={fieldErrors.passphrase}
           readOnly={isPending}
@@ -84,23 +100,17 @@ export function BackupForm({
           <ListRow
             icon={ArchiveRestore}
             title={t('backup.restore.action')}
-
             onPress={() => navigation.navigate('Restore')}
           />
         </Card>
       </ScreenScrollView>
-      <ScreenFooter
-        divider={
-          isPending ? (
-            <ProgressBar label={t('backup.encrypting')} percent={percent} />
-          ) : undefined
-        }>
-        <Button
-          label={t(isPending ? 'backup.encrypting' : 'backup.save')}
-          isLoading={isPending}
-          onPress={() => submitForm(true)}
-        />
-      </ScreenFooter>
+      <ProgressFooter
+        label={t('backup.save')}
+        pendingLabel={t('backup.encrypting')}
+        isPending={isPending}
+        percent={percent}
+        onPress={() => submitForm(true)}
+      />
     </>
   );
 }

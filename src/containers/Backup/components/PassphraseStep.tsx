@@ -5,11 +5,9 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
-import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenIntro } from '../../../components/ScreenIntro';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { decryptBackup } from '../../../core/backup/backupFile';
@@ -19,7 +17,7 @@ import type { FileContent } from '../../../services/Files';
 import { describeFileError, getErrorReason } from '../backupText';
 import { useProgress } from '../hooks/useProgress';
 import { PassphraseField } from './PassphraseField';
-import { ProgressBar } from './ProgressBar';
+import { ProgressFooter } from './ProgressFooter';
 
 interface PassphraseStepProps {
   file: FileContent;
@@ -36,7 +34,7 @@ export function PassphraseStep({
   const { cryptography } = useServices();
   const { percent, reportProgress } = useProgress();
   const [passphrase, setPassphrase] = useState('');
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, reset, isPending, error } = useMutation({
     async mutationFn() {
       await reportProgress(0);
       const options = { passphrase, onProgress: reportProgress };
@@ -81,26 +79,21 @@ export function PassphraseStep({
           error={isPassphraseWrong ? errorMessage : undefined}
           readOnly={isPending}
           enterKeyHint='done'
-          onChangeText={setPassphrase}
+          onChangeText={text => {
+            setPassphrase(text);
+            reset();
+          }}
           onSubmitEditing={() => mutate()}
         />
       </ScreenScrollView>
-      <ScreenFooter
-        divider={
-          isPending ? (
-            <ProgressBar
-              label={t('backup.restore.decrypting')}
-              percent={percent}
-            />
-          ) : undefined
-        }>
-        <Button
-          label={t('backup.restore.open')}
-          isDisabled={passphrase === ''}
-          isLoading={isPending}
-          onPress={mutate}
-        />
-      </ScreenFooter>
+      <ProgressFooter
+        label={t('backup.restore.open')}
+        pendingLabel={t('backup.restore.decrypting')}
+        isDisabled={passphrase === ''}
+        isPending={isPending}
+        percent={percent}
+        onPress={mutate}
+      />
     </>
   );
 }
