@@ -5,10 +5,11 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../models/routes';
+import { THEME_PREFERENCES } from '../../models/settings';
 import { IconPicker } from './components/IconPicker';
-import { ThemePicker } from './components/ThemePicker';
 import { TintPicker } from './components/TintPicker';
 
 export default function AppearanceScreen({
@@ -16,7 +17,7 @@ export default function AppearanceScreen({
 }: ScreenProps<'Appearance'>): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
-  const saveSettings = useSettingsUpdate();
+  const updateSettings = useSettingsUpdate();
   const tintName = t(`appearance.tintNames.id${settings.tintId}`);
 
   return (
@@ -24,15 +25,18 @@ export default function AppearanceScreen({
       <ScreenHeader title={t('appearance.title')} onBack={navigation.goBack} />
       <ScreenScrollView>
         <Section title={t('appearance.theme')}>
-          <ThemePicker
-            selectedTheme={settings.theme}
-            onSelect={theme => saveSettings({ theme })}
+          <SegmentedControl
+            role='radio'
+            values={THEME_PREFERENCES}
+            getLabel={theme => t(`appearance.themes.${theme}`)}
+            selectedValue={settings.theme}
+            onSelect={theme => updateSettings({ theme })}
           />
         </Section>
-        <Section title={t('appearance.tint', { name: tintName })}>
+        <Section title={t('appearance.selectedTint', { name: tintName })}>
           <TintPicker
             selectedId={settings.tintId}
-            onSelect={tintId => saveSettings({ tintId })}
+            onSelect={tintId => updateSettings({ tintId })}
           />
         </Section>
         <Section title={t('appearance.icon')}>

@@ -1,6 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { clsx } from 'clsx';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +10,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 import { ICON_IDS, type IconId } from '../../../models/settings';
+import { Swatch, SwatchGrid } from './Swatch';
 
 export function IconPicker(): ReactNode {
   const { t } = useTranslation();
@@ -32,30 +31,19 @@ export function IconPicker(): ReactNode {
     config.platform === 'android' ? setUnconfirmedId : applyIcon;
 
   return (
-    <View
-      role='radiogroup'
-      className='flex-row flex-wrap rounded-card bg-surface p-2.5'>
-      {ICON_IDS.map(iconId => {
-        const isSelected = iconId === selectedId;
-        const name = t(`appearance.iconNames.id${iconId}`);
-        return (
-          <Pressable
-            key={iconId}
-            role='radio'
-            aria-label={t('appearance.iconLabel', { name })}
-            aria-checked={isSelected}
-            onPress={isSelected ? undefined : () => selectIcon(iconId)}
-            className='aspect-square w-1/4 p-0.5 active:opacity-60'>
-            <View
-              className={clsx(
-                'flex-1 rounded-code-card border-2 p-1',
-                isSelected ? 'border-foreground' : 'border-transparent',
-              )}>
-              <AppIconImage iconId={iconId} size='100%' />
-            </View>
-          </Pressable>
-        );
-      })}
+    <SwatchGrid label={t('appearance.icon')}>
+      {ICON_IDS.map(iconId => (
+        <Swatch
+          key={iconId}
+          label={t('appearance.iconLabel', {
+            name: t(`appearance.iconNames.id${iconId}`),
+          })}
+          shape='square'
+          isSelected={iconId === selectedId}
+          onSelect={() => selectIcon(iconId)}>
+          <AppIconImage iconId={iconId} size='100%' />
+        </Swatch>
+      ))}
       <ConfirmationSheet
         isOpen={unconfirmedId !== null}
         icon={Smartphone}
@@ -66,6 +54,6 @@ export function IconPicker(): ReactNode {
         onConfirm={() => unconfirmedId && applyIcon(unconfirmedId)}
         onClose={() => setUnconfirmedId(null)}
       />
-    </View>
+    </SwatchGrid>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { clsx } from 'clsx';
+import { View } from 'react-native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../../components/Icon';
 import { TINT_IDS, type TintId } from '../../../models/settings';
 import { TINTS } from '../../../styles/tints';
+import { Swatch, SwatchGrid } from './Swatch';
 
 interface TintPickerProps {
   selectedId: TintId;
@@ -19,36 +19,25 @@ export function TintPicker({
 }: TintPickerProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View
-      role='radiogroup'
-      className='flex-row flex-wrap rounded-card bg-surface p-2.5'>
-      {TINT_IDS.map(tintId => {
-        const isSelected = tintId === selectedId;
-        const name = t(`appearance.tintNames.id${tintId}`);
-        return (
-          <Pressable
-            key={tintId}
-            role='radio'
-            aria-label={t('appearance.tintLabel', { name })}
-            aria-checked={isSelected}
-            onPress={() => onSelect(tintId)}
-            className='aspect-square w-1/5 p-1 active:opacity-60'>
-            <View
-              className={clsx(
-                'flex-1 rounded-full border-2 p-1',
-                isSelected ? 'border-foreground' : 'border-transparent',
-              )}>
-              <View
-                className='flex-1 items-center justify-center rounded-full'
-                style={{ backgroundColor: TINTS[tintId].fill }}>
-                {isSelected && (
-                  <Icon icon={Check} color='black' strokeWidth={2.5} />
-                )}
-              </View>
-            </View>
-          </Pressable>
-        );
-      })}
-    </View>
+    <SwatchGrid label={t('appearance.tint')}>
+      {TINT_IDS.map(tintId => (
+        <Swatch
+          key={tintId}
+          label={t('appearance.tintLabel', {
+            name: t(`appearance.tintNames.id${tintId}`),
+          })}
+          shape='circle'
+          isSelected={tintId === selectedId}
+          onSelect={() => onSelect(tintId)}>
+          <View
+            className='flex-1 items-center justify-center rounded-full'
+            style={{ backgroundColor: TINTS[tintId].fill }}>
+            {tintId === selectedId && (
+              <Icon icon={Check} color='black' strokeWidth={2.5} />
+            )}
+          </View>
+        </Swatch>
+      ))}
+    </SwatchGrid>
   );
 }

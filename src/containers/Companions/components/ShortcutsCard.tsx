@@ -8,24 +8,16 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
-import { saveOrShowError } from '../../../components/toast';
-import { useRuntime } from '../../../hooks/useRuntime';
 import { useServices } from '../../../hooks/useServices';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../../hooks/useSettings';
 import { usePlaces } from '../../../reducers/PlacesProvider';
 
 export function ShortcutsCard(): ReactNode {
   const { t } = useTranslation();
   const { platform } = useServices().config;
-  const { settings } = useRuntime();
+  const updateSettings = useSettingsUpdate();
   const { areShortcutsEnabled } = useSettings();
   const exampleName = usePlaces()[0]?.name ?? t('categories.home');
-
-  function saveSetting(isOn: boolean): void {
-    saveOrShowError(() =>
-      settings.updateSettings({ areShortcutsEnabled: isOn }),
-    );
-  }
 
   return (
     <Card>
@@ -34,7 +26,7 @@ export function ShortcutsCard(): ReactNode {
         title={t('companions.shortcuts.switch')}
         subtitle={t(`companions.shortcuts.disclosure.${platform}`)}
         isOn={areShortcutsEnabled}
-        onChange={saveSetting}
+        onChange={isOn => updateSettings({ areShortcutsEnabled: isOn })}
       />
       {areShortcutsEnabled && (
         <View className='gap-2.5 p-3.5'>

@@ -6,16 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
-import { saveOrShowError } from '../../../components/toast';
 import { useAuthentication } from '../../../hooks/useAuthentication';
-import { useRuntime } from '../../../hooks/useRuntime';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../../hooks/useSettings';
 import { WatchPreview } from './WatchPreview';
 import { WatchStatusRow } from './WatchStatusRow';
 
 export function WatchCard(): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
+  const updateSettings = useSettingsUpdate();
   const { isWatchEnabled } = useSettings();
   const { ensureRecentAuthentication } = useAuthentication();
 
@@ -24,9 +22,7 @@ export function WatchCard(): ReactNode {
     if (isOn && !(await ensureRecentAuthentication(promptTitle))) {
       return;
     }
-    await saveOrShowError(() =>
-      settings.updateSettings({ isWatchEnabled: isOn }),
-    );
+    await updateSettings({ isWatchEnabled: isOn });
   }
 
   return (
