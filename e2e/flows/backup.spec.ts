@@ -1,26 +1,20 @@
+import {
+  chooseBackupFile,
+  saveBackupFile,
+  submitPassphrase,
+} from '../backupActions';
 import { expect, test } from '../fixtures';
-
-const PASSPHRASE = 'correct horse battery';
 
 test('reminders fire again after a lost key and a restore', async ({
   preview,
 }) => {
-  const { page, panel, phone } = preview;
-  await preview.openTab('Settings');
-  await preview.pressButton(/^Backup,/);
-  await preview.typeText('Passphrase', PASSPHRASE);
-  await preview.typeText('Passphrase again', PASSPHRASE);
-  const download = page.waitForEvent('download');
-  await preview.pressButton('Save backup');
-  const backupPath = await (await download).path();
+  const { panel, phone } = preview;
+  const file = await saveBackupFile(preview);
 
   await preview.pressPanelButton('Lose the keys');
   await preview.pressButton('Restore a backup');
-  const fileChooser = page.waitForEvent('filechooser');
-  await preview.pressButton('Choose backup file');
-  await (await fileChooser).setFiles(backupPath);
-  await preview.typeText('Passphrase', PASSPHRASE);
-  await preview.pressButton('Open backup');
+  await chooseBackupFile(preview, file);
+  await submitPassphrase(preview);
   await preview.pressButton('Restore 5 places');
   await preview.pressButton('Restore');
   await expect(phone.getByText('Backup restored.')).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, test } from '../fixtures';
 import type { Preview } from '../Preview';
+import { setUpFirstPhone, waitUntilSynced } from '../syncActions';
 
 // Each test loads and drives two previews.
 test.slow();
@@ -14,17 +15,6 @@ async function addPlace(preview: Preview, name: string, code: string) {
   await preview.typeText('Code', code);
   await preview.pressButton('Save');
   await expect(getPlaceRow(preview, name)).toBeVisible();
-}
-
-async function waitUntilSynced(preview: Preview) {
-  await preview.getControl('switch', /^Sync, Last synced/).waitFor();
-}
-
-async function setUpFirstPhone(preview: Preview) {
-  await preview.openTab('Settings');
-  await preview.getControl('switch', 'Sync, Off').click();
-  await preview.pressButton('This is my first device');
-  await waitUntilSynced(preview);
 }
 
 /** Gives a fresh install Plus and the place "Beach hut". */
