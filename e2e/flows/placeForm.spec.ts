@@ -64,3 +64,13 @@ test('a wizard step starts scrolled to the top', async ({ preview }) => {
     preview.getControl('heading', 'What’s this place?'),
   ).toBeInViewport({ ratio: 1 });
 });
+
+test('a tap on a masked code reveals and focuses it', async ({ preview }) => {
+  await preview.openPlace('Bike lock');
+  await preview.pressButton('Edit');
+  await preview.openTab('Codes');
+
+  await preview.pressButton('Code hidden. Reveal it to edit');
+
+  await expect(preview.getControl('textbox', 'Code')).toBeFocused();
+});

@@ -54,3 +54,24 @@ test('a long code is fully visible at 200% text on a 320 pt screen', async ({
     await code.evaluate(element => element.scrollWidth - element.clientWidth),
   ).toBe(0);
 });
+
+test.describe('a scrolled list of 300 places', () => {
+  test.beforeEach(async ({ preview }) => {
+    await preview.pressPanelButton('Add 300 places');
+    await preview.getControl('button', /^1 Alder Road,/).hover();
+    await preview.page.mouse.wheel(0, 3000);
+    await expect(preview.phone.getByText('All places')).not.toBeInViewport();
+  });
+
+  test('returns to the top on a search', async ({ preview }) => {
+    await preview.getControl('searchbox', 'Search name or tag').fill('Road');
+
+    await expect(preview.phone.getByText('100 places')).toBeInViewport();
+  });
+
+  test('returns to the top on a tap on its tab', async ({ preview }) => {
+    await preview.openTab('Places');
+
+    await expect(preview.phone.getByText('All places')).toBeInViewport();
+  });
+});

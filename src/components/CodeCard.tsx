@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Copy from 'lucide-react-native/icons/copy';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useTranslation } from 'react-i18next';
 
-import { useAuthenticationIcon } from '../hooks/useAuthenticationIcon';
 import type { CodeReveal } from '../hooks/useCodeReveal';
 import { Button } from './Button';
 import { CodeCells } from './CodeCells';
 import { CountdownRing } from './CountdownRing';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
+import { RevealButton } from './RevealButton';
 import { Rings } from './Rings';
 import { Text } from './Text';
 
@@ -33,7 +32,6 @@ export function CodeCard({
   onEnlarge,
 }: CodeCardProps): ReactNode {
   const { t } = useTranslation();
-  const authenticationIcon = useAuthenticationIcon();
   const { deadline } = reveal;
   const isRevealed = deadline !== null;
 
@@ -59,14 +57,7 @@ export function CodeCard({
       </View>
       <CodeCells value={reveal.getRevealedValue(codeId)} />
       <View className='flex-row flex-wrap items-center gap-2'>
-        <Button
-          label={t(isRevealed ? 'codes.hide' : 'codes.reveal')}
-          icon={isRevealed ? EyeOff : authenticationIcon}
-          variant='primaryOnTint'
-          size='medium'
-          className='grow'
-          onPress={isRevealed ? reveal.hideCodes : reveal.revealCodes}
-        />
+        <RevealButton reveal={reveal} className='grow' />
         <Button
           label={t('codes.copy')}
           icon={Copy}

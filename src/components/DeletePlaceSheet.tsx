@@ -6,15 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { deletePlace } from '../core/places/deletePlace';
 import { useRuntime } from '../hooks/useRuntime';
 import type { PlaceSummary } from '../models/placeSummary';
-import { usePlace } from '../reducers/PlacesProvider';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { saveOrShowError, showSuccessToast } from './toast';
 
 interface DeletePlaceSheetProps {
-  /** Null closes the sheet. */
-  placeId: string | null;
-  onClose: () => void;
-  onDeleted?: () => void;
+  /** Undefined closes the sheet. */
+  place: PlaceSummary | undefined;
+  onCancel: () => void;
+  onDeleted: () => void;
 }
 
 function describeDeletion(
@@ -40,19 +39,17 @@ function describeDeletion(
 }
 
 export function DeletePlaceSheet({
-  placeId,
-  onClose,
+  place,
+  onCancel,
   onDeleted,
 }: DeletePlaceSheetProps): ReactNode {
   const { t } = useTranslation();
   const { passes, vault } = useRuntime();
-  const place = usePlace(placeId);
 
   async function confirmDeletion(): Promise<void> {
     if (place && (await saveOrShowError(() => deletePlace(vault, place.id)))) {
       showSuccessToast(t('places.deletion.done'));
-      onClose();
-      onDeleted?.();
+      onDeleted();
     }
   }
 
@@ -70,7 +67,7 @@ export function DeletePlaceSheet({
       confirmLabel={t('common.delete')}
       cancelLabel={t('common.keepIt')}
       onConfirm={confirmDeletion}
-      onClose={onClose}
+      onClose={onCancel}
     />
   );
 }

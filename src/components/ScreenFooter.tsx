@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useToastClearance } from '../hooks/useToastClearance';
 
 const PADDING_ABOVE_KEYBOARD = 12;
 
@@ -17,10 +18,14 @@ export function ScreenFooter({
   children,
 }: PropsWithChildren<ScreenFooterProps>): ReactNode {
   const bottomPadding = useBottomPadding();
+  const handleLayout = useToastClearance();
   return (
     <KeyboardStickyView
       offset={{ opened: bottomPadding.paddingBottom - PADDING_ABOVE_KEYBOARD }}>
-      <View className='bg-surface' style={bottomPadding}>
+      <View
+        className='bg-surface'
+        style={bottomPadding}
+        onLayout={handleLayout}>
         {divider}
         <View className='gap-2 px-4 pt-3.5'>{children}</View>
       </View>

@@ -12,7 +12,7 @@ import { cssInterop } from 'nativewind';
 
 import { useTheme } from '../reducers/ThemeProvider';
 import { FieldError } from './FieldError';
-import { IsInsideSheetContext } from './Sheet';
+import { IsInsideSheetContext } from './SheetOverlay';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };

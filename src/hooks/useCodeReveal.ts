@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showSuccessToast } from '../components/toast';
@@ -12,6 +13,7 @@ import { useServices } from './useServices';
 export interface CodeReveal {
   /** When the codes are masked again; null while they are masked. */
   deadline: number | null;
+  isPrompting: boolean;
   /** Returns null while masked. */
   getRevealedValue: (codeId: string) => string | null;
   revealCodes: () => Promise<void>;
@@ -27,12 +29,15 @@ export function useCodeReveal(
   const { clipboard, clock, haptics } = useServices();
   const { authenticateUser, ensureRecentAuthentication } = useAuthentication();
   const [deadline, setDeadline] = useRevealDeadline();
+  const [isPrompting, setIsPrompting] = useState(false);
 
   async function revealCodes(): Promise<void> {
+    setIsPrompting(true);
     if (await authenticateUser(t('codes.revealPromptTitle'))) {
       haptics.playFeedback('impact');
       setDeadline(clock.getTime() + REVEAL_TIMEOUT_MS);
     }
+    setIsPrompting(false);
   }
 
   async function copyCode(codeId: string): Promise<void> {
@@ -55,6 +60,7 @@ export function useCodeReveal(
 
   return {
     deadline,
+    isPrompting,
     getRevealedValue: codeId =>
       deadline === null ? null : (readCodeValue(codeId) ?? null),
     revealCodes,

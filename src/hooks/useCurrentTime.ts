@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { SECOND_MS } from '../constants/durations';
+import { useInterval } from './useInterval';
 import { useServices } from './useServices';
 
 const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
@@ -12,13 +13,7 @@ export function useCurrentTime(
   const { clock } = useServices();
   const [time, setTime] = useState(() => clock.getTime());
 
-  useEffect(() => {
-    let cancelTimer = clock.startTimer(intervalMs, function updateTime() {
-      setTime(clock.getTime());
-      cancelTimer = clock.startTimer(intervalMs, updateTime);
-    });
-    return () => cancelTimer();
-  }, [clock, intervalMs]);
+  useInterval(intervalMs, () => setTime(clock.getTime()));
 
   return time;
 }

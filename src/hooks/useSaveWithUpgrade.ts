@@ -7,7 +7,10 @@ import { useRuntime } from './useRuntime';
  * Runs `saveChanges`. On `FreeLimitError` it opens Upgrade, and runs it again
  * after a purchase. Resolves whether it saved; other errors reject.
  */
-type SaveWithUpgrade = (saveChanges: () => void) => Promise<boolean>;
+type SaveWithUpgrade = (
+  saveChanges: () => void,
+  onUpgradeOpen?: () => void,
+) => Promise<boolean>;
 
 export function useSaveWithUpgrade(): SaveWithUpgrade {
   const navigation = useAppNavigation();
@@ -23,7 +26,7 @@ export function useSaveWithUpgrade(): SaveWithUpgrade {
     });
   }
 
-  return async saveChanges => {
+  return async (saveChanges, onUpgradeOpen) => {
     try {
       saveChanges();
       return true;
@@ -33,6 +36,7 @@ export function useSaveWithUpgrade(): SaveWithUpgrade {
       }
     }
 
+    onUpgradeOpen?.();
     await showUpgradeUntilClosed();
     if (!settings.getValue().isPlus) {
       return false;

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../components/Icon';
 import { TabList } from '../components/TabList';
 import { Text } from '../components/Text';
+import { useToastClearance } from '../hooks/useToastClearance';
 
 const MAX_LABEL_FONT_SCALE = 1.4;
 
@@ -25,22 +26,32 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const handleLayout = useToastClearance();
+
+  function openTab(index: number): void {
+    const { key, name } = state.routes[index];
+    // `useScrollToTop` listens to this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <TabList
+      onLayout={handleLayout}
       className='flex-row border-t border-border bg-surface'
       style={{
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,
         paddingRight: insets.right,
       }}>
-      {TABS.map(({ name, icon }) => {
-        const isSelected = state.routes[state.index].name === name;
+      {TABS.map(({ name, icon }, index) => {
+        const isSelected = index === state.index;
         return (
           <Pressable
             key={name}
             role='tab'
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(index)}
             className='flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60'>
             <View
               className={clsx(

@@ -7,6 +7,7 @@ import { MissingPlace } from '../../components/MissingPlace';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import type { PlaceSummary } from '../../models/placeSummary';
 import type { ScreenProps } from '../../models/routes';
 import { usePlace } from '../../reducers/PlacesProvider';
 import { ReminderPermissionSheet } from '../Reminders/ReminderPermissionSheet';
@@ -22,8 +23,9 @@ export default function PlaceDetailScreen({
 }: ScreenProps<'PlaceDetail'>): ReactNode {
   const { t } = useTranslation();
   const { placeId, isReminderNew = false } = route.params;
-  const place = usePlace(placeId);
-  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  // A snapshot, which stays on screen from the deletion until the screen closes.
+  const [placeToDelete, setPlaceToDelete] = useState<PlaceSummary>();
+  const place = usePlace(placeId) ?? placeToDelete;
 
   return (
     <Screen>
@@ -39,7 +41,7 @@ export default function PlaceDetailScreen({
             <PlaceCodes place={place} />
             <PlaceActions
               place={place}
-              onDelete={() => setIsDeleteSheetOpen(true)}
+              onDelete={() => setPlaceToDelete(place)}
             />
             <PlaceMapCard
               place={place}
@@ -54,8 +56,8 @@ export default function PlaceDetailScreen({
         )}
       </ScreenScrollView>
       <DeletePlaceSheet
-        placeId={isDeleteSheetOpen ? placeId : null}
-        onClose={() => setIsDeleteSheetOpen(false)}
+        place={placeToDelete}
+        onCancel={() => setPlaceToDelete(undefined)}
         onDeleted={navigation.goBack}
       />
       <ReminderPermissionSheet

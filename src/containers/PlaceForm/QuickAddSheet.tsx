@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, type SheetProps } from '../../components/Sheet';
@@ -22,18 +21,9 @@ export function QuickAddSheet({ isOpen, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { position } = useRuntime();
   const { clock } = useServices();
-  const isFocused = useIsFocused();
-  const { isSaving, saveError, savePlace } = usePlaceSave();
+  const { isAwaitingUpgrade, saveError, savePlace } = usePlaceSave();
   const [placeId, setPlaceId] = useState(createId);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
-
-  // A sheet draws above every screen, so it is hidden from the time that
-  // Upgrade opens until the pending save has finished.
-  const [isHidden, setIsHidden] = useState(false);
-  const shouldHide = !isFocused || (isHidden && isSaving);
-  if (shouldHide !== isHidden) {
-    setIsHidden(shouldHide);
-  }
 
   async function saveDraft(values: QuickAddValues): Promise<void> {
     const pin = selectQuickAddPin(position.getValue(), clock.getTime());
@@ -46,7 +36,7 @@ export function QuickAddSheet({ isOpen, onClose }: SheetProps): ReactNode {
   }
 
   return (
-    <Sheet isOpen={isOpen && !isHidden} onClose={onClose}>
+    <Sheet isOpen={isOpen && !isAwaitingUpgrade} onClose={onClose}>
       <QuickAddForm
         initialValues={draft}
         saveError={saveError}

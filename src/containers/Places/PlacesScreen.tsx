@@ -7,21 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { EMPTY_FILTER } from '../../core/places/filterPlaces';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePositionTracking } from '../../hooks/usePositionTracking';
 import { usePlaces } from '../../reducers/PlacesProvider';
 import { QuickAddSheet } from '../PlaceForm/QuickAddSheet';
 import { EmptyPlaces } from './components/EmptyPlaces';
-import { PlaceFilterBar } from './components/PlaceFilterBar';
-import { PlaceList } from './components/PlaceList';
+import { FilterablePlaceList } from './components/FilterablePlaceList';
 import { TierBadge } from './components/TierBadge';
 
 export default function PlacesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const places = usePlaces();
-  const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
 
   usePositionTracking(useIsFocused());
@@ -51,10 +48,7 @@ export default function PlacesScreen(): ReactNode {
       {places.length === 0 ? (
         <EmptyPlaces onQuickAdd={() => setIsQuickAddOpen(true)} />
       ) : (
-        <>
-          <PlaceFilterBar filter={filter} onChange={setFilter} />
-          <PlaceList filter={filter} onFilterChange={setFilter} />
-        </>
+        <FilterablePlaceList />
       )}
       <QuickAddSheet
         isOpen={isQuickAddOpen}

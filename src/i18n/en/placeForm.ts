@@ -31,6 +31,13 @@ export const placeForm = {
       missing: 'Tap the map to drop the pin',
       placed: 'Tap to move pin',
     },
+    map: 'Map',
+    move: {
+      north: 'Move the pin {{distance}} north',
+      east: 'Move the pin {{distance}} east',
+      south: 'Move the pin {{distance}} south',
+      west: 'Move the pin {{distance}} west',
+    },
     accuracy: '±{{distance}}',
     locate: 'Move the pin to my location',
     radius: 'Remind me within',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { GREEN_DOOR_JPEG } from '../../../../dev/sampleData/samplePhotos';
 import { getRuntime } from '../../../../test/support/createTestPhone';
@@ -7,6 +7,7 @@ import { renderPlaceDetail } from '../../../../test/support/renderPlaceDetail';
 import {
   advanceTime,
   changePhoneState,
+  flushUpdates,
   pressButton,
   pressControl,
 } from '../../../../test/support/userActions';
@@ -128,6 +129,18 @@ it('returns to the list after a delete', async () => {
   await pressButton('Delete');
 
   expect(screen.getByText('Add your first code')).toBeOnTheScreen();
+});
+
+it('does not report its own delete as a missing place', async () => {
+  await renderPlaceDetail();
+  await pressButton('Delete');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(
+    screen.queryByText('This place was deleted', { hidden: true }),
+  ).not.toBeOnTheScreen();
+  await flushUpdates();
 });
 
 it('explains a link to a deleted place', async () => {

@@ -37,10 +37,10 @@ async function savePlace(phone: TestPhone) {
   return listStoredPlaces(phone)[0];
 }
 
-async function runSliderAction(actionName: string) {
-  const slider = screen.getByRole('adjustable', { name: 'Remind me within' });
+async function runAccessibilityAction(label: string, actionName: string) {
+  const element = screen.getByLabelText(label);
   await changePhoneState(() =>
-    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }),
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
   );
 }
 
@@ -184,11 +184,19 @@ describe('location access', () => {
   });
 });
 
+it('moves the pin 10 m on an accessibility action of the map', async () => {
+  const phone = await renderPinStep();
+
+  await runAccessibilityAction('Map', 'north');
+
+  expect((await savePlace(phone)).lat).toBeCloseTo(51.54629, 6);
+});
+
 describe('radius', () => {
   it('increases by 50 m on the increment action', async () => {
     const phone = await renderPinStep();
 
-    await runSliderAction('increment');
+    await runAccessibilityAction('Remind me within', 'increment');
 
     expect(await savePlace(phone)).toMatchObject({ radiusM: 150 });
   });
@@ -196,8 +204,8 @@ describe('radius', () => {
   it('does not decrease below 50 m', async () => {
     const phone = await renderPinStep();
 
-    await runSliderAction('decrement');
-    await runSliderAction('decrement');
+    await runAccessibilityAction('Remind me within', 'decrement');
+    await runAccessibilityAction('Remind me within', 'decrement');
 
     expect(await savePlace(phone)).toMatchObject({ radiusM: 50 });
   });

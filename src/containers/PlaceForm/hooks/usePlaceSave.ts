@@ -8,8 +8,8 @@ import { useServices } from '../../../hooks/useServices';
 import type { PlaceFormSubmission } from '../../../models/placeForm';
 
 interface PlaceSave {
-  /** Stays true while the Upgrade screen is open. */
-  isSaving: boolean;
+  /** True from the time that Upgrade opens until the save has finished. */
+  isAwaitingUpgrade: boolean;
   saveError: string | undefined;
   /** Resolves whether this call saved. It never rejects. */
   savePlace: (submission: PlaceFormSubmission) => Promise<boolean>;
@@ -22,19 +22,21 @@ export function usePlaceSave(): PlaceSave {
   const { clock } = useServices();
   const saveWithUpgrade = useSaveWithUpgrade();
   const submittedPlaceId = useRef<string | null>(null);
-  const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [status, setStatus] = useState<'idle' | 'awaitingUpgrade' | 'failed'>(
+    'idle',
+  );
 
   async function savePlace(submission: PlaceFormSubmission): Promise<boolean> {
     if (submittedPlaceId.current === submission.placeId) {
       return false;
     }
     submittedPlaceId.current = submission.placeId;
-    setStatus('saving');
 
     let isSaved = false;
     try {
-      isSaved = await saveWithUpgrade(() =>
-        savePlaceForm(runtime, submission, clock.getTime()),
+      isSaved = await saveWithUpgrade(
+        () => savePlaceForm(runtime, submission, clock.getTime()),
+        () => setStatus('awaitingUpgrade'),
       );
       setStatus('idle');
     } catch {
@@ -47,7 +49,7 @@ export function usePlaceSave(): PlaceSave {
   }
 
   return {
-    isSaving: status === 'saving',
+    isAwaitingUpgrade: status === 'awaitingUpgrade',
     saveError: status === 'failed' ? t('common.saveFailed') : undefined,
     savePlace,
   };

@@ -1,3 +1,4 @@
+import { RefreshControl } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPin, buildPlace } from '../../../../test/support/buildPlace';
@@ -6,6 +7,7 @@ import {
   renderApp,
   renderUnlockedApp,
 } from '../../../../test/support/renderApp';
+import { createSyncedPhone } from '../../../../test/support/syncPhones';
 import {
   changePhoneState,
   pressButton,
@@ -43,6 +45,18 @@ it('invites the user to add a code when there are none', async () => {
   await renderUnlockedApp();
 
   expect(screen.getByText('Add your first code')).toBeOnTheScreen();
+});
+
+it('syncs when the empty list is pulled down', async () => {
+  const phone = await createSyncedPhone();
+  await renderApp(phone);
+  await createSyncedPhone({ cloud: phone.cloud, places: [HOME] });
+
+  await changePhoneState(() =>
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'),
+  );
+
+  expect(listRowNames()).toEqual(['Maple Court']);
 });
 
 it('counts the free codes in use', async () => {

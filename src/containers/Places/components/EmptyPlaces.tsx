@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,6 +11,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { SyncStatusBanner } from '../../Sync/SyncStatusBanner';
+import { useSyncRefresh } from '../../Sync/useSyncRefresh';
 import { DamagedRecordsBanner } from './DamagedRecordsBanner';
 
 export function EmptyPlaces({
@@ -20,9 +21,15 @@ export function EmptyPlaces({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { refreshing = false, onRefresh } = useSyncRefresh();
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView
+      refreshControl={
+        onRefresh && (
+          <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+        )
+      }>
       <DamagedRecordsBanner />
       <SyncStatusBanner />
       <EmptyState

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
@@ -10,12 +10,19 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStoredCodeReveal } from '../../../hooks/useStoredCodeReveal';
 
+interface NearbyCardProps extends NearbyPlace {
+  now: number;
+  /** The card is in use from the Reveal prompt until its codes are masked. */
+  onInUseChange: (isInUse: boolean) => void;
+}
+
 /** The card of the place where the user is. Reveal adds its other codes. */
 export function NearbyCard({
   place,
   distanceM,
   now,
-}: NearbyPlace & { now: number }): ReactNode {
+  onInUseChange,
+}: NearbyCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const distance = useFormatter().formatDistance(distanceM);
@@ -24,6 +31,12 @@ export function NearbyCard({
     code => !isExpired(code, now),
   );
   const isRevealed = reveal.deadline !== null;
+  const isInUse = reveal.isPrompting || isRevealed;
+
+  useEffect(() => {
+    onInUseChange(isInUse);
+    return () => onInUseChange(false);
+  }, [isInUse, onInUseChange]);
 
   return (
     <>

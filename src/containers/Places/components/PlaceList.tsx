@@ -1,6 +1,18 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 
 import { DeletePlaceSheet } from '../../../components/DeletePlaceSheet';
 import {
@@ -8,13 +20,14 @@ import {
   isFilterActive,
   type PlaceFilter,
 } from '../../../core/places/filterPlaces';
-import { findNearbyPlace } from '../../../core/places/findNearbyPlace';
 import { sortPlaces, type LocatedPlace } from '../../../core/places/sortPlaces';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useSettings } from '../../../hooks/useSettings';
-import { usePlaces } from '../../../reducers/PlacesProvider';
+import { usePlace, usePlaces } from '../../../reducers/PlacesProvider';
 import { useSyncRefresh } from '../../Sync/useSyncRefresh';
+import { useListInteraction } from '../hooks/useListInteraction';
 import { useListPosition } from '../hooks/useListPosition';
+import { useNearbyPlace } from '../hooks/useNearbyPlace';
 import { ListHeading } from './ListHeading';
 import { NearbyCard } from './NearbyCard';
 import { NoResults } from './NoResults';
@@ -38,8 +51,17 @@ export function PlaceList({
   const { sortOrder } = useSettings();
   const now = useCurrentTime();
   const refreshProps = useSyncRefresh();
-  const { position, touchHandlers, handleScroll } = useListPosition();
+  const listRef = useRef<FlashListRef<LocatedPlace>>(null);
+  const { isInteracting, touchHandlers, handleScroll } = useListInteraction();
+  const [isCardInUse, setIsCardInUse] = useState(false);
+  const { position, isConfirmed } = useListPosition(
+    () => isCardInUse || isInteracting(),
+  );
   const [placeIdToDelete, setPlaceIdToDelete] = useState<string | null>(null);
+  const placeToDelete = usePlace(placeIdToDelete);
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
 
   const sortedRows = useMemo(
     () => sortPlaces(places, position, sortOrder),
@@ -50,7 +72,7 @@ export function PlaceList({
     [sortedRows, filter],
   );
   const isFiltered = isFilterActive(filter);
-  const nearby = findNearbyPlace(sortedRows, now);
+  const nearby = useNearbyPlace(isConfirmed ? sortedRows : [], now);
   const nearbyPlaceId = nearby?.place.id;
 
   const renderRow = useCallback(
@@ -81,7 +103,12 @@ export function PlaceList({
         ListHeaderComponent={
           <View className='gap-3'>
             {!isFiltered && nearby && (
-              <NearbyCard key={nearbyPlaceId} {...nearby} now={now} />
+              <NearbyCard
+                key={nearbyPlaceId}
+                {...nearby}
+                now={now}
+                onInUseChange={setIsCardInUse}
+              />
             )}
             {!isFiltered && <PlacesBanners />}
             {rows.length > 0 && (
@@ -98,8 +125,9 @@ export function PlaceList({
         {...refreshProps}
       />
       <DeletePlaceSheet
-        placeId={placeIdToDelete}
-        onClose={() => setPlaceIdToDelete(null)}
+        place={placeToDelete}
+        onCancel={() => setPlaceIdToDelete(null)}
+        onDeleted={() => setPlaceIdToDelete(null)}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { CodeField } from '../../../../components/CodeField';
@@ -8,7 +9,7 @@ import { FieldGroup } from '../../../../components/FieldGroup';
 import { TextField } from '../../../../components/TextField';
 import type { CodeReveal } from '../../../../hooks/useCodeReveal';
 import type { CodeFormValues } from '../../../../models/placeForm';
-import { useTextField } from '../../hooks/useTextField';
+import { useTextField, type FocusRequest } from '../../hooks/useTextField';
 
 export interface CodeInputsProps {
   code: CodeFormValues;
@@ -23,9 +24,16 @@ export function CodeInputs({
   reveal,
 }: CodeInputsProps): ReactNode {
   const { t } = useTranslation();
+  const { setStatus } = useFormikContext();
   const labelField = useTextField(`codes.${index}.label`);
-  const valueField = useTextField(`codes.${index}.value`);
+  const valuePath = `codes.${index}.value`;
+  const valueField = useTextField(valuePath);
   const valueLabel = t('placeForm.codes.value');
+
+  async function revealAndFocus(): Promise<void> {
+    await reveal?.revealCodes();
+    setStatus({ path: valuePath } satisfies FocusRequest);
+  }
 
   const labelInput = (
     <TextField
@@ -50,7 +58,7 @@ export function CodeInputs({
           <Pressable
             role='button'
             aria-label={t('placeForm.codes.maskedValue')}
-            onPress={() => reveal.revealCodes()}
+            onPress={revealAndFocus}
             className='min-h-13 justify-center rounded-tile bg-field px-3.5 active:opacity-60'>
             <CodeMask />
           </Pressable>
@@ -63,7 +71,7 @@ export function CodeInputs({
       {...valueField}
       label={valueLabel}
       value={code.value ?? reveal?.getRevealedValue(code.id) ?? ''}
-      autoFocus={code.value === ''}
+      autoFocus={reveal === null && code.value === ''}
       leading={labelInput}
     />
   );

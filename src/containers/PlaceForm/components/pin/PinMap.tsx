@@ -7,6 +7,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { useServices } from '../../../../hooks/useServices';
 import { useTheme } from '../../../../reducers/ThemeProvider';
 import type { PinEditor } from '../../hooks/usePinEditor';
+import { AccessibleMap } from './AccessibleMap';
 import { PinStatus } from './PinStatus';
 
 interface PinMapProps {
@@ -24,7 +25,7 @@ export function PinMap({ editor, radiusM }: PinMapProps): ReactNode {
 
   return (
     <View className='min-h-60 grow overflow-hidden rounded-card bg-fill'>
-      <View className='absolute inset-0'>
+      <AccessibleMap editor={editor}>
         <MapView
           center={editor.mapCenter}
           pin={pin ?? provisionalPin}
@@ -34,7 +35,7 @@ export function PinMap({ editor, radiusM }: PinMapProps): ReactNode {
           isDark={isDark}
           onPinChange={editor.setPin}
         />
-      </View>
+      </AccessibleMap>
       <View className='pointer-events-none items-start p-3'>
         <PinStatus hasPin={pin !== null} search={search} />
       </View>
