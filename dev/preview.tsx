@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 
 import '../global.css';
 import './browser/fonts.css';
-import './browser/maxFontScale.css';
+import './browser/fontScale.css';
 import './browser/bottomSheetShims';
 import './simulator/phone.css';
 import './simulator/panel.css';

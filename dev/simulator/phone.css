@@ -16,6 +16,10 @@
 .phone :is(input, textarea) {
   outline: none;
 }
+/* A phone's multiline input grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
 .phone * {
   scrollbar-width: none;
 }

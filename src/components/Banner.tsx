@@ -8,6 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
+import { OptionalContent } from './OptionalContent';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
@@ -34,7 +35,9 @@ export function Banner({
   return (
     <View className={clsx('gap-3 rounded-card p-3.5', className)}>
       <View accessible className='flex-row gap-2.5'>
-        <Icon icon={icon} size={21} color={color} />
+        <OptionalContent>
+          <Icon icon={icon} size={21} color={color} />
+        </OptionalContent>
         <View className='flex-1 gap-0.5'>
           <Text variant='rowTitle' color={color}>
             {title}

@@ -51,17 +51,21 @@ export function CodeCells({ value }: { value: string | null }): ReactNode {
 
   return (
     <View accessible aria-label={spellCode(value)} className='flex-row gap-1.5'>
-      {characters.map((character, index) => (
-        <View key={index} className={CELL_CLASS_NAME}>
-          <Text
-            variant='code'
-            color='black'
-            allowFontScaling={false}
-            style={CELL_TEXT_STYLE}>
-            {character}
-          </Text>
-        </View>
-      ))}
+      {characters.map((character, index) =>
+        character === ' ' ? (
+          <View key={index} className='w-1.5' />
+        ) : (
+          <View key={index} className={CELL_CLASS_NAME}>
+            <Text
+              variant='code'
+              color='black'
+              allowFontScaling={false}
+              style={CELL_TEXT_STYLE}>
+              {character}
+            </Text>
+          </View>
+        ),
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ import { TextField, type TextFieldProps } from './TextField';
 /** A longer value takes a row of its own, so that all of it is visible. */
 const MAX_SHARED_ROW_LENGTH = 9;
 
-interface CodeFieldProps extends TextFieldProps {
+interface CodeFieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
   value: string;
   onChangeText: (value: string) => void;
   /** A field that shares the row with this one; the keys span both. */
@@ -54,13 +54,14 @@ export function CodeField({
   }, [hasSwitchedKeyboard, isFullKeyboard, platform]);
 
   return (
-    <View className={clsx('gap-2', className)} {...focusHandlers}>
+    <View className={clsx('gap-2', className)}>
       <View className='flex-row flex-wrap gap-2'>
         {leading}
         <TextField
           {...fieldProps}
           {...PRIVATE_INPUT_PROPS}
           {...inputProps}
+          {...focusHandlers}
           ref={inputRef}
           isMonospace
           keyboardType={
@@ -72,17 +73,19 @@ export function CodeField({
         />
       </View>
       {hasFocus && (
-        <CodeKeyRow
-          isFullKeyboard={isFullKeyboard}
-          onInsert={character => {
-            insertText(character);
-            inputRef.current?.focus();
-          }}
-          onSwitchKeyboard={() => {
-            setIsFullKeyboard(!isFullKeyboard);
-            setHasSwitchedKeyboard(true);
-          }}
-        />
+        <View {...focusHandlers}>
+          <CodeKeyRow
+            isFullKeyboard={isFullKeyboard}
+            onInsert={character => {
+              insertText(character);
+              inputRef.current?.focus();
+            }}
+            onSwitchKeyboard={() => {
+              setIsFullKeyboard(!isFullKeyboard);
+              setHasSwitchedKeyboard(true);
+            }}
+          />
+        </View>
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 
 import { Badge, type BadgeProps } from './Badge';
 import { IconTile } from './IconTile';
+import { OptionalContent } from './OptionalContent';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -37,7 +38,11 @@ export function RowContent({
 }: RowContentProps): ReactNode {
   return (
     <View className='min-h-14 flex-row items-center gap-3 px-3.5 py-3'>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && (
+        <OptionalContent>
+          <IconTile icon={icon} tone={tone} />
+        </OptionalContent>
+      )}
       <View className='flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1'>
         <View className='max-w-full shrink'>
           <Text

@@ -10,11 +10,14 @@ const PADDING_ABOVE_KEYBOARD = 12;
 interface ScreenFooterProps {
   /** Replaces the top border, for example with a progress bar. */
   divider?: ReactNode;
+  /** Omits the fill and the divider, for a tinted screen. */
+  isTransparent?: boolean;
 }
 
 /** Holds a screen's main buttons and stays above the keyboard. */
 export function ScreenFooter({
   divider = <View className='h-px bg-border' />,
+  isTransparent = false,
   children,
 }: PropsWithChildren<ScreenFooterProps>): ReactNode {
   const bottomPadding = useBottomPadding();
@@ -23,10 +26,10 @@ export function ScreenFooter({
     <KeyboardStickyView
       offset={{ opened: bottomPadding.paddingBottom - PADDING_ABOVE_KEYBOARD }}>
       <View
-        className='bg-surface'
+        className={isTransparent ? 'bg-transparent' : 'bg-surface'}
         style={bottomPadding}
         onLayout={handleLayout}>
-        {divider}
+        {!isTransparent && divider}
         <View className='gap-2 px-4 pt-3.5'>{children}</View>
       </View>
     </KeyboardStickyView>

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 import { Portal } from '@gorhom/portal';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useBackButton } from '../hooks/useBackButton';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
@@ -21,6 +22,49 @@ export interface SheetProps {
   onClose: () => void;
 }
 
+interface OverlayState {
+  /** Increases when a closing sheet reopens, which mounts a new overlay. */
+  openCount: number;
+  isClosing: boolean;
+}
+
+/** Returns null until the keyboard is hidden, and once the sheet has slid out. */
+function useOverlayState(isOpen: boolean): OverlayState | null {
+  const [state, setState] = useState<OverlayState | null>(null);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    let isCancelled = false;
+    hideToast();
+    // On Android, a sheet avoids only a keyboard that opens after its mount.
+    KeyboardController.dismiss().then(() => {
+      if (!isCancelled) {
+        setState(previous => ({
+          openCount: (previous?.openCount ?? 0) + 1,
+          isClosing: false,
+        }));
+      }
+    });
+    return () => {
+      isCancelled = true;
+      Keyboard.dismiss();
+      setState(previous => previous && { ...previous, isClosing: true });
+    };
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (state?.isClosing) {
+      const { duration } = TRANSITION_TIMING;
+      const timeout = setTimeout(() => setState(null), duration);
+      return () => clearTimeout(timeout);
+    }
+  }, [state]);
+
+  return state;
+}
+
 /**
  * A modal bottom sheet as tall as its content. The content renders in a
  * portal: a screen's contexts do not reach it, and its props arrive one render
@@ -30,41 +74,20 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
   // A link can open another screen while the sheet is open.
   const isOpen = useIsScreenFocused() && props.isOpen;
   const sheetId = useId();
-  /** Increases when a closing sheet reopens; null once it has slid out. */
-  const [openCount, setOpenCount] = useState<number | null>(null);
-  const isClosing = !isOpen && openCount !== null;
+  const overlay = useOverlayState(isOpen);
 
   useBackButton(isOpen, props.onClose);
   useOpenSheetRegistration(isOpen);
 
-  useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      hideToast();
-      setOpenCount(count => (count ?? 0) + 1);
-      return () => Keyboard.dismiss();
-    }
-  }, [isOpen]);
-
-  useEffect(() => {
-    if (isClosing) {
-      const timeout = setTimeout(
-        () => setOpenCount(null),
-        TRANSITION_TIMING.duration,
-      );
-      return () => clearTimeout(timeout);
-    }
-  }, [isClosing]);
-
-  if (openCount === null) {
+  if (overlay === null) {
     return null;
   }
   return (
     <Portal>
       <SheetOverlay
-        key={`${sheetId}:${openCount}`}
+        key={`${sheetId}:${overlay.openCount}`}
         {...props}
-        isOpen={isOpen}
+        isOpen={isOpen && !overlay.isClosing}
       />
     </Portal>
   );

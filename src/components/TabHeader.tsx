@@ -16,7 +16,7 @@ export function TabHeader({
   actions,
 }: TabHeaderProps): ReactNode {
   return (
-    <View className='min-h-15 flex-row flex-wrap items-center gap-x-2 px-4 py-1'>
+    <View className='min-h-15 flex-row flex-wrap content-center items-center gap-x-2 px-4 py-1'>
       <Text role='heading' variant='display'>
         {title}
       </Text>

@@ -44,7 +44,7 @@ const HEADING_VARIANTS: TextVariant[] = [
   'title',
 ];
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface StyledTextProps extends TextProps {

@@ -4,13 +4,13 @@ import { TRANSITION_TIMING } from '../styles/motion';
 
 interface FocusWithin {
   hasFocus: boolean;
-  /** For the container, to which its descendants' focus events bubble. */
+  /** For each element of the group, or a view to which its events bubble. */
   focusHandlers: { onFocus: () => void; onBlur: () => void };
 }
 
 /**
- * Tracks whether a descendant has focus. A blur applies after a delay, so that
- * `hasFocus` stays true while focus moves between descendants.
+ * Tracks whether a group of elements has focus. A blur applies after a delay,
+ * so that `hasFocus` stays true while focus moves within the group.
  */
 export function useFocusWithin(): FocusWithin {
   const [hasFocus, setHasFocus] = useState(false);

@@ -16,7 +16,7 @@ export interface LockState {
   areScreensMounted: boolean;
 }
 
-export type LockAction =
+type LockAction =
   | { type: 'methodLoaded'; authenticationMethod: AuthenticationMethod }
   | { type: 'promptStarted' }
   | { type: 'unlockFailed'; failure: UnlockFailure }

@@ -1,6 +1,6 @@
 import type { PlaceSummary } from '../models/placeSummary';
 
-export type PlacesAction =
+type PlacesAction =
   | { type: 'loaded'; places: PlaceSummary[] }
   /** `places` holds the members of `placeIds` that still exist. */
   | { type: 'changed'; placeIds: string[]; places: PlaceSummary[] };

@@ -17,6 +17,7 @@ import PrivacyScreen from '../containers/Settings/PrivacyScreen';
 import SyncScreen from '../containers/Sync/SyncScreen';
 import UpgradeScreen from '../containers/Upgrade/UpgradeScreen';
 import type { RootStackParamList } from '../models/routes';
+import { TRANSITION_TIMING } from '../styles/motion';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -39,7 +40,9 @@ export function RootStack(): ReactNode {
       <Stack.Group
         screenOptions={{
           animation: 'slide_from_bottom',
-          animationDuration: 250,
+          animationDuration: TRANSITION_TIMING.duration,
+          // On iOS 26 it would compete with drags on the map and the slider.
+          fullScreenGestureEnabled: false,
         }}>
         <Stack.Screen name='AddPlace' component={AddPlaceScreen} />
         <Stack.Screen name='EditPlace' component={EditPlaceScreen} />

@@ -18,7 +18,7 @@ function openNameStep() {
 
 async function focusCodeField() {
   await openCodesStep();
-  fireEvent(screen.getByText('Label', { hidden: true }), 'focus');
+  fireEvent(screen.getByLabelText('Code'), 'focus');
 }
 
 it.each<[string, () => Promise<void>, (string | RegExp)[]]>([

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { rebootPhone } from '../../fakes/rebootPhone';
 import { ActionButtons, PanelSection } from '../controls';
 import type { PhoneProps } from '../PhoneProps';
 
@@ -13,6 +14,7 @@ export function AppSection({ phone }: PhoneProps): ReactNode {
           Background: () => appLifecycle.moveToBackground(),
           'Close app': () => appLifecycle.terminateProcess(),
           Relaunch: () => appLifecycle.relaunchApp(),
+          Reboot: () => rebootPhone(phone),
           'Android back': () => backButton.pressButton(),
         }}
       />

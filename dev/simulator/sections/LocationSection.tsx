@@ -2,10 +2,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { MAX_REGION_COUNT } from '../../../src/constants/limits';
 import { computeDistanceM } from '../../../src/core/location/computeDistanceM';
+import { compareNames } from '../../../src/core/places/sortPlaces';
 import type { IndexEntry } from '../../../src/core/vault/indexEntry';
 import { useStoreValue } from '../../../src/hooks/useStoreValue';
 import { offsetCoordinates } from '../../fakes/offsetCoordinates';
-import { rebootPhone } from '../../fakes/rebootPhone';
 import { PanelSection, StoreCheckbox, StoreSelect } from '../controls';
 import type { PhoneProps } from '../PhoneProps';
 
@@ -24,7 +24,9 @@ function usePinnedPlaces({ phone }: PhoneProps): IndexEntry[] {
     return runtime?.vault.subscribe(loadEntries);
   }, [runtime]);
 
-  return entries;
+  return entries.toSorted((first, second) =>
+    compareNames(first.name, second.name),
+  );
 }
 
 export function LocationSection({ phone }: PhoneProps): ReactNode {
@@ -54,7 +56,6 @@ export function LocationSection({ phone }: PhoneProps): ReactNode {
             Arrive at {entry.name}
           </button>
         ))}
-        <button onClick={() => rebootPhone(phone)}>Reboot</button>
       </div>
       <p>
         {regionCount} of {MAX_REGION_COUNT} regions registered

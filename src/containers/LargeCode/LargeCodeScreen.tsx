@@ -9,6 +9,7 @@ import { CountdownRing } from '../../components/CountdownRing';
 import { IconButton } from '../../components/IconButton';
 import { Rings } from '../../components/Rings';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
 import { isExpired } from '../../core/places/expiry';
@@ -54,7 +55,7 @@ export default function LargeCodeScreen({
 
   return (
     <Screen fill='tint'>
-      <StatusBar barStyle='dark-content' />
+      {isFocused && <StatusBar barStyle='dark-content' />}
       <Rings ringCount={8} innerRadius={120} radiusStep={60} />
       <View className='min-h-14 flex-row items-center justify-between pl-1 pr-4'>
         <IconButton
@@ -67,7 +68,7 @@ export default function LargeCodeScreen({
         <CountdownRing deadline={deadline} />
       </View>
       <ScreenScrollView>
-        <View className='grow justify-center gap-1 pb-12'>
+        <View className='grow justify-center gap-1'>
           <Text
             variant='overline'
             color='black'
@@ -84,7 +85,10 @@ export default function LargeCodeScreen({
           <LargeCodeValue codeId={codes[codeIndex].id} />
           <PageDots pageCount={codes.length} pageIndex={codeIndex} />
         </View>
-        {codes.length > 1 && (
+      </ScreenScrollView>
+      {codes.length > 1 && (
+        <ScreenFooter isTransparent>
+          {' '}
           <Button
             label={t('codes.next', {
               label: labels[(codeIndex + 1) % codes.length],
@@ -92,8 +96,8 @@ export default function LargeCodeScreen({
             variant='primaryOnTint'
             onPress={() => setStepCount(stepCount + 1)}
           />
-        )}
-      </ScreenScrollView>
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

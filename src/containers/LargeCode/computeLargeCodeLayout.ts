@@ -1,5 +1,6 @@
 const MAX_FONT_SIZE = 120;
-const MAX_LINE_LENGTH = 8;
+const PREFERRED_LINE_LENGTH = 8;
+const MAX_LINE_COUNT = 5;
 /** The advance width of a JetBrains Mono glyph, in em. */
 const GLYPH_WIDTH_EM = 0.6;
 
@@ -14,7 +15,10 @@ export function computeLargeCodeLayout(
   width: number,
 ): LargeCodeLayout {
   const characters = Array.from(value);
-  const lineCount = Math.max(1, Math.ceil(characters.length / MAX_LINE_LENGTH));
+  const lineCount = Math.min(
+    Math.ceil(characters.length / PREFERRED_LINE_LENGTH),
+    MAX_LINE_COUNT,
+  );
   const lineLength = Math.ceil(characters.length / lineCount);
   const fittingFontSize = Math.floor(width / (lineLength * GLYPH_WIDTH_EM));
   return {

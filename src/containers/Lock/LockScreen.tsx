@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
 import { Rings } from '../../components/Rings';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
@@ -17,6 +17,9 @@ import { UnlockButton } from './components/UnlockButton';
 import { useAutoPrompt } from './hooks/useAutoPrompt';
 import { useIsFirstRun } from './hooks/useIsFirstRun';
 import { selectLockNotice } from './selectLockNotice';
+
+/** The space above the logo shrinks before the text has to scroll. */
+const styles = StyleSheet.create({ logoArea: { flexShrink: 100 } });
 
 export default function LockScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,13 +33,15 @@ export default function LockScreen(): ReactNode {
   return (
     <Screen fill='tint'>
       <StatusBar barStyle='dark-content' />
-      <View className='h-1/2 shrink items-center justify-end pb-9'>
+      <View
+        style={styles.logoArea}
+        className='h-1/2 min-h-36 items-center justify-end pb-9'>
         <View>
           <Rings ringCount={9} innerRadius={84} radiusStep={56} />
           <Logo size={108} />
         </View>
       </View>
-      <ScreenScrollView>
+      <ScrollView contentContainerClassName='grow gap-3 px-4'>
         <View className='grow items-center gap-0.5'>
           <Text role='heading' variant='brand' color='black'>
             {t('common.appName')}
@@ -46,14 +51,16 @@ export default function LockScreen(): ReactNode {
           </Text>
         </View>
         {notice && <LockNotice notice={notice} />}
+      </ScrollView>
+      <ScreenFooter isTransparent>
         <UnlockButton isFirstRun={isFirstRun} />
-        <View className='flex-row items-center justify-center gap-1.5 pb-2'>
+        <View className='flex-row items-center justify-center gap-1.5 py-1'>
           <Icon icon={Lock} size={14} color='black' />
           <Text variant='label' color='black' className='shrink'>
             {t('lock.encrypted')}
           </Text>
         </View>
-      </ScreenScrollView>
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { DeletePlaceSheet } from '../../components/DeletePlaceSheet';
 import { MissingPlace } from '../../components/MissingPlace';
+import { OptionalContent } from '../../components/OptionalContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -32,7 +33,13 @@ export default function PlaceDetailScreen({
       <ScreenHeader
         title={place?.name}
         onBack={navigation.goBack}
-        trailing={place && <Badge label={t(`categories.${place.category}`)} />}
+        trailing={
+          place && (
+            <OptionalContent>
+              <Badge label={t(`categories.${place.category}`)} />
+            </OptionalContent>
+          )
+        }
       />
       <ScreenScrollView>
         {place ? (

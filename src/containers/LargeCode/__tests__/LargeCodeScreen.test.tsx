@@ -53,3 +53,9 @@ it('splits a long code into lines that fit the width', () => {
     fontSize: 62,
   });
 });
+
+it('fits a code of 64 characters in 5 lines', () => {
+  const { lines } = computeLargeCodeLayout('7'.repeat(64), 264);
+
+  expect(lines.map(line => line.length)).toEqual([13, 13, 13, 13, 12]);
+});

@@ -11,7 +11,7 @@ import type { PhotoDraft } from '../../../models/photo';
 import { usePhotoUri } from '../hooks/usePhotoUri';
 
 const TILE_CLASS_NAME =
-  'min-h-20 min-w-20 items-center justify-center gap-1.5 overflow-hidden rounded-tile bg-field p-2';
+  'min-h-19 min-w-19 items-center justify-center gap-1.5 overflow-hidden rounded-tile bg-field p-2';
 const BUTTON_CLASS_NAME = clsx(TILE_CLASS_NAME, 'active:opacity-60');
 
 interface TileButtonProps {

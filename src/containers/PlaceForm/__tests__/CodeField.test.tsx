@@ -13,23 +13,12 @@ async function fireFieldEvent(eventName: string, nativeEvent = {}) {
   await changePhoneState(() => fireEvent(field, eventName, { nativeEvent }));
 }
 
-/** Fires `focus` on the input and its ancestors, as a phone bubbles it. */
-async function focusField() {
-  await changePhoneState(() => {
-    for (let node = screen.getByLabelText('Code'); node; node = node.parent) {
-      if (typeof node.type === 'string') {
-        node.props.onFocus?.({ nativeEvent: {} });
-      }
-    }
-  });
-}
-
 async function renderCodeField(value: string, platform = 'ios') {
   const phone = await createUnlockedPhone();
   Object.assign(phone.config, { platform });
   await renderApp(phone);
   await fillQuickAdd('Gate', value);
-  await focusField();
+  await fireFieldEvent('focus');
 }
 
 it('turns off autocorrect, suggestions and autofill', async () => {

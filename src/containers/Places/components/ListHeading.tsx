@@ -27,7 +27,7 @@ export function ListHeading({
   }
 
   return (
-    <View className='-mt-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-1'>
+    <View className='-mt-1 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-1'>
       <Text role='heading' variant='overline' color='muted'>
         {resultCount === null
           ? t('places.allPlaces')

@@ -92,6 +92,7 @@ export function PlaceList({
   return (
     <View className='flex-1' {...touchHandlers}>
       <FlashList
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.place.id}
@@ -120,7 +121,9 @@ export function PlaceList({
           </View>
         }
         ListEmptyComponent={
-          <NoResults filter={filter} onFilterChange={onFilterChange} />
+          <View className='pt-6'>
+            <NoResults filter={filter} onFilterChange={onFilterChange} />
+          </View>
         }
         {...refreshProps}
       />

@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
+import { OptionalContent } from '../../../components/OptionalContent';
 import { MAX_FREE_CODE_COUNT } from '../../../constants/limits';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSettings } from '../../../hooks/useSettings';
@@ -15,7 +16,11 @@ export function TierBadge(): ReactNode {
   const places = usePlaces();
 
   if (useSettings().isPlus) {
-    return <Badge label={t('places.plus')} tone='tint' />;
+    return (
+      <OptionalContent>
+        <Badge label={t('places.plus')} tone='tint' />
+      </OptionalContent>
+    );
   }
 
   const counts = {

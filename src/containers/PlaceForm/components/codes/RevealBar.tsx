@@ -15,7 +15,7 @@ export function RevealBar({ reveal }: { reveal: CodeReveal }): ReactNode {
   return (
     <View className='flex-row flex-wrap items-center justify-between gap-2 rounded-card bg-tint px-3.5 py-2.5'>
       {deadline === null ? (
-        <Text variant='control' color='black' className='max-w-full'>
+        <Text variant='control' color='black' className='grow basis-28'>
           {t('placeForm.codes.masked')}
         </Text>
       ) : (

@@ -26,3 +26,13 @@
   font-size: calc(0.75 * var(--limited-rem));
   line-height: calc(1 * var(--limited-rem));
 }
+
+/* It also reports a constant `fontScale`, on which `OptionalContent` depends. */
+.phone {
+  container-type: inline-size;
+}
+@container (width < 13.75rem) {
+  .phone [data-testid='optional-content'] {
+    display: none;
+  }
+}
