@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /** Fills a screen's body while its content loads. */
 export function LoadingState({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
     <View
       accessible

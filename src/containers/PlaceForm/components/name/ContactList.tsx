@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
+import { LoadingState } from '../../../../components/LoadingState';
 import { ScreenScrollView } from '../../../../components/ScreenScrollView';
 import { searchContacts } from '../../../../core/places/searchContacts';
 import { compareNames } from '../../../../core/places/sortPlaces';
@@ -14,7 +15,6 @@ import { useBottomPadding } from '../../../../hooks/useBottomPadding';
 import { useServices } from '../../../../hooks/useServices';
 import type { Contact } from '../../../../services/Contacts';
 import { ContactRow } from './ContactRow';
-import { LoadingMessage } from './LoadingMessage';
 
 interface ContactListProps {
   query: string;
@@ -58,7 +58,7 @@ export function ContactList({ query, onSelect }: ContactListProps): ReactNode {
     );
   }
   if (contacts === undefined) {
-    return <LoadingMessage message={t('contacts.loading')} />;
+    return <LoadingState message={t('contacts.loading')} />;
   }
   if (matches.length === 0) {
     const reason = contacts.length === 0 ? 'empty' : 'noResults';

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { LoadingState } from '../../../../components/LoadingState';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
 import { SearchField } from '../../../../components/SearchField';
@@ -12,7 +13,6 @@ import type { Contact } from '../../../../services/Contacts';
 import type { ContactSelection } from '../../hooks/useContactFill';
 import { AddressSheet } from './AddressSheet';
 import { ContactList } from './ContactList';
-import { LoadingMessage } from './LoadingMessage';
 
 type AddressChoice = Omit<ContactSelection, 'pin'>;
 
@@ -60,7 +60,7 @@ export function ContactPicker({
     <Screen>
       <ScreenHeader title={t('contacts.title')} onBack={onClose} />
       {geocoding.isPending ? (
-        <LoadingMessage message={t('contacts.geocoding')} />
+        <LoadingState message={t('contacts.geocoding')} />
       ) : (
         <>
           <View className='gap-2 px-4 pb-3'>
