@@ -21,6 +21,8 @@ export interface RecordKey {
 /** Replaces a deleted record and holds none of the user's data. */
 export interface Tombstone extends RecordKey, Revision {
   isDeleted: true;
+  /** Set by "Delete all data" on every device. */
+  isErasure?: true;
 }
 
 export type VaultRecord = LiveRecord | Tombstone;

@@ -111,9 +111,10 @@ export class SyncEngine {
     this.scheduler.cancelScheduledRun();
     this.publishProgress(session, { transferCount: 0, percent: 0 });
 
-    const result = await session.syncRecords(progress =>
-      this.publishProgress(session, progress),
-    );
+    const result = await session.syncRecords({
+      isInitialSync: this.state.settings.getValue().lastSyncAt === null,
+      onProgress: progress => this.publishProgress(session, progress),
+    });
     if (result.outcome === 'finished' && !session.isCancelled()) {
       await Promise.all([
         this.queue.removeIdsThrough(sequenceNumber),

@@ -2,6 +2,7 @@ import type { RecordType, VaultRecord } from '../../models/record';
 import type { Vault } from '../vault/Vault';
 import { formatRemoteId, type RevisionKey } from './remoteId';
 import type { RequestPool } from './RequestPool';
+import { retainErasedRecords } from './retainErasedRecords';
 import type { SyncPayload } from './syncPayload';
 import type { SyncPlan, SyncPlanner } from './SyncPlanner';
 import type { SyncProgress, SyncReport } from './syncStatus';
@@ -22,14 +23,19 @@ const TRANSFER_GROUPS: TransferGroup[] = [
   { types: ['photo'], concurrency: 2, batchSize: 4 },
 ];
 
-interface RunContext {
+export interface RunOptions {
+  /** True until a run has finished since sync was turned on. */
+  isInitialSync: boolean;
+  onProgress: (progress: SyncProgress) => void;
+}
+
+interface RunContext extends RunOptions {
   vault: Vault;
   store: SyncStore;
   listing: SyncListing;
   planner: SyncPlanner;
   pool: RequestPool;
   signal: AbortSignal;
-  onProgress: (progress: SyncProgress) => void;
 }
 
 /** Reconciles the vault with one listing. It is safe to stop at any point. */
@@ -61,7 +67,7 @@ export class SyncRun {
   }
 
   private async downloadGroup(group: TransferGroup): Promise<void> {
-    const { planner, signal, vault } = this.context;
+    const { isInitialSync, planner, signal, vault } = this.context;
     const revisions = this.plan.downloads.filter(({ type }) =>
       group.types.includes(type),
     );
@@ -71,8 +77,12 @@ export class SyncRun {
       if (signal.aborted) {
         return;
       }
+      const records = payloads.map(payload => payload.record);
+      if (isInitialSync) {
+        retainErasedRecords(vault, records);
+      }
       commitPayloads(vault, payloads);
-      planner.markAsMerged(payloads.map(payload => payload.record));
+      planner.markAsMerged(records);
     }
   }
 

@@ -4,16 +4,14 @@ import { TaskQueue } from '../events/TaskQueue';
 import type { Vault } from '../vault/Vault';
 import { RequestPool } from './RequestPool';
 import { SyncPlanner } from './SyncPlanner';
-import { SyncRun } from './SyncRun';
-import type { SyncProgress, SyncReport, SyncResult } from './syncStatus';
+import { SyncRun, type RunOptions } from './SyncRun';
+import type { SyncReport, SyncResult } from './syncStatus';
 import { SyncStore } from './SyncStore';
 
 export type SessionServices = Pick<
   Services,
   'clock' | 'createRemoteStore' | 'cryptography' | 'network' | 'syncedKeychain'
 >;
-
-type ProgressListener = (progress: SyncProgress) => void;
 
 /**
  * A period in which the vault is unlocked and sync is on. Once cancelled, its
@@ -50,7 +48,7 @@ export class SyncSession {
   }
 
   /** Never rejects. */
-  async syncRecords(onProgress: ProgressListener): Promise<SyncResult> {
+  async syncRecords(options: RunOptions): Promise<SyncResult> {
     const { network, syncedKeychain } = this.services;
     try {
       if (!(await syncedKeychain.isCloudAvailable().catch(() => false))) {
@@ -65,10 +63,10 @@ export class SyncSession {
         return { outcome: 'failed', failure: 'offline' };
       }
       const store = new SyncStore(this.services, secret);
-      let report = await this.reconcileStore(store, onProgress);
+      let report = await this.reconcileStore(store, options);
       if (report.missingRevisions.length > 0) {
         // Another device superseded them; a new listing has the successors.
-        report = await this.reconcileStore(store, onProgress);
+        report = await this.reconcileStore(store, options);
       }
       return { outcome: 'finished', report };
     } catch (error) {
@@ -82,7 +80,7 @@ export class SyncSession {
 
   private async reconcileStore(
     store: SyncStore,
-    onProgress: ProgressListener,
+    options: RunOptions,
   ): Promise<SyncReport> {
     const { planner, vault } = this;
     const { signal } = this.controller;
@@ -91,15 +89,7 @@ export class SyncSession {
     }
     const listing = await store.fetchListing();
     const pool = new RequestPool(this.services, signal);
-    const context = {
-      vault,
-      store,
-      listing,
-      planner,
-      pool,
-      signal,
-      onProgress,
-    };
-    return new SyncRun(context).reconcileRecords();
+    const context = { vault, store, listing, planner, pool, signal };
+    return new SyncRun({ ...context, ...options }).reconcileRecords();
   }
 }

@@ -35,7 +35,7 @@ export async function deleteSyncedRecords({
     if (deleted.length === 0) {
       return;
     }
-    vault.commitChanges({ deleted });
+    vault.commitChanges({ deleted, isErasure: true });
     sync.discardRevisions(skippedRevisions);
   }
   throw new UnfinishedSyncError(true);

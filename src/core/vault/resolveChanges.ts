@@ -13,6 +13,8 @@ export interface VaultChanges {
   saved?: RecordDraft[];
   /** Local deletes. Each becomes a tombstone. */
   deleted?: RecordKey[];
+  /** Sets `isErasure` on those tombstones. */
+  isErasure?: true;
   /**
    * By photo id; required for each photo that the vault does not hold. For a
    * merged photo that it does hold, the data repairs the stored bytes.
@@ -23,7 +25,7 @@ export interface VaultChanges {
 /** Computes the revisions that `changes` writes over `current` at time `now`. */
 export function resolveChanges(
   current: RecordSet,
-  { merged = [], saved = [], deleted = [], photoData }: VaultChanges,
+  { merged = [], saved = [], deleted = [], isErasure, photoData }: VaultChanges,
   now: number,
 ): RecordSet {
   const pending = new RecordSet();
@@ -59,6 +61,7 @@ export function resolveChanges(
       type: key.type,
       ...createRevision(key),
       isDeleted: true,
+      ...(isErasure && { isErasure }),
     });
   }
   return pending;
