@@ -11,9 +11,10 @@ import type { Services } from '../../services/Services';
 import { Emitter } from '../events/Emitter';
 import type { BackgroundIndex } from './BackgroundIndex';
 import type { BlobCipher } from './BlobCipher';
-import { buildIndexEntry, type IndexEntry } from './indexEntry';
+import { buildIndexChanges } from './buildIndexChanges';
+import { buildIndexEntry } from './indexEntry';
 import { compareByCreation, compareCodes } from './recordOrder';
-import { getOwningPlaceId, RecordSet } from './RecordSet';
+import { RecordSet } from './RecordSet';
 import { RecordStorage } from './RecordStorage';
 import { resolveChanges, type VaultChanges } from './resolveChanges';
 import { runTransaction } from './runTransaction';
@@ -156,7 +157,7 @@ export class Vault {
     if (records.length === 0) {
       return;
     }
-    const placeIds = this.listAffectedPlaceIds(records);
+    const indexChanges = buildIndexChanges(this.records, pending);
 
     const writeRows = (): void => {
       for (const record of records) {
@@ -166,16 +167,20 @@ export class Vault {
           storage.writePhotoData(record.id, photoData);
         }
       }
-      for (const placeId of placeIds) {
-        const entry = this.buildPendingIndexEntry(placeId, pending);
+      for (const [placeId, entry] of indexChanges) {
         this.backgroundIndex.writeEntry(placeId, entry);
       }
     };
-    runTransaction(database, writeRows, () => storage.hasRevisions(records));
+    // A photo repair adds no revision, so stored revisions cannot confirm it.
+    const areRowsStored = (): boolean =>
+      records.some(record => record !== this.getRevision(record)) &&
+      storage.hasRevisions(records);
+    runTransaction(database, writeRows, areRowsStored);
 
     for (const record of records) {
       this.records.setRecord(record);
     }
+    const placeIds = Array.from(indexChanges.keys());
     this.events.emit({ type: 'committed', source, records, placeIds });
   }
 
@@ -184,28 +189,6 @@ export class Vault {
       throw new VaultLockedError();
     }
     return this.storage;
-  }
-
-  private listAffectedPlaceIds(records: VaultRecord[]): string[] {
-    const placeIds = records
-      .flatMap(record => [record, this.getRevision(record)])
-      .map(getOwningPlaceId)
-      .filter(placeId => placeId !== null);
-    return Array.from(new Set(placeIds));
-  }
-
-  private buildPendingIndexEntry(
-    placeId: string,
-    pending: RecordSet,
-  ): IndexEntry | null {
-    const placeKey: RecordKey = { type: 'place', id: placeId };
-    const place = pending.getRecord(placeKey) ?? this.getRevision(placeKey);
-    const codes = this.records
-      .listChildren(placeId)
-      .filter(child => pending.getRecord(child) === undefined)
-      .concat(pending.listChildren(placeId))
-      .filter(child => child.type === 'code');
-    return buildIndexEntry(place, codes);
   }
 
   private repairIndex(): void {

@@ -138,6 +138,20 @@ describe('restoreBackup', () => {
     expect(vault.listRecords('photo')).toEqual([photo]);
   });
 
+  it('throws when the commit of a photo repair fails', async () => {
+    const { phone, runtime, backup } = await createBackedUpPhone();
+    const execute = phone.database.execute.bind(phone.database);
+    execute('DELETE FROM photo_data');
+    jest.spyOn(phone.database, 'execute').mockImplementation((sql, values) => {
+      if (sql === 'COMMIT') {
+        throw new Error('SQLITE_IOERR');
+      }
+      return execute(sql, values);
+    });
+
+    expect(() => restoreDefaultItems(runtime, backup)).toThrow('SQLITE_IOERR');
+  });
+
   it('exceeds the free limit in an empty vault', async () => {
     const { backup } = await createBackedUpPhone(
       buildPlace({ codes: FOUR_CODES }),
