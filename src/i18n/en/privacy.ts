@@ -51,7 +51,7 @@ export const privacy = {
     },
     purchases: {
       title: 'Buying Plus',
-      text: 'Your app store handles the payment and tells Doorpin whether you own Plus. We never see your card.',
+      text: 'Your app store handles the payment and tells Doorpin whether you own Plus. We never see your card. Google Play also collects its own usage data.',
     },
   },
 };

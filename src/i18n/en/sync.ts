@@ -25,7 +25,7 @@ export const sync = {
   },
   unavailable: {
     plus: 'Included in Doorpin Plus',
-    ios: 'Sign in to iCloud to sync',
+    ios: 'Sign in to iCloud and turn on iCloud Drive',
     android: 'Turn on Google backup to sync',
   },
   failures: {

@@ -6,6 +6,7 @@ import {
   CardSegment,
   type CardSegmentProps,
 } from '../../../components/CardSegment';
+import { CATEGORY_ICONS } from '../../../components/categoryIcons';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { Section } from '../../../components/Section';
 import { countRecords } from '../../../core/backup/countRecords';
@@ -36,6 +37,7 @@ export function RestoreItemRow({
       )}
       <CardSegment isFirst={isFirst} isLast={isLast}>
         <CheckboxRow
+          icon={CATEGORY_ICONS[item.category]}
           title={item.name}
           subtitle={formatCounts({ ...countRecords(item.records), place: 0 })}
           isChecked={isChecked}

@@ -40,7 +40,7 @@ export function PassFields({ place, form, now }: PassFieldsProps): ReactNode {
         label={t('passes.share.label')}
         placeholder={t('passes.share.labelPlaceholder')}
         fill='surface'
-        className='pt-2'
+        labelVariant='overline'
         value={values.label}
         error={errors.label}
         enterKeyHint='done'

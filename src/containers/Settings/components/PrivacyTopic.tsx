@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 
 import { IconTile } from '../../../components/IconTile';
+import { OptionalContent } from '../../../components/OptionalContent';
 import { Text } from '../../../components/Text';
 
 interface PrivacyTopicProps {
@@ -18,7 +19,9 @@ export function PrivacyTopic({
 }: PrivacyTopicProps): ReactNode {
   return (
     <View accessible className='flex-row gap-3 p-3.5'>
-      <IconTile icon={icon} tone='tint' />
+      <OptionalContent>
+        <IconTile icon={icon} tone='tint' />
+      </OptionalContent>
       <View className='flex-1 gap-0.5'>
         <Text variant='rowTitle'>{title}</Text>
         <Text variant='caption' color='muted'>
