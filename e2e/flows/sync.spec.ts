@@ -1,5 +1,6 @@
 import { expect, test } from '../fixtures';
 import type { Preview } from '../Preview';
+import { submitQuickAdd } from '../submitQuickAdd';
 import { setUpFirstPhone, waitUntilSynced } from '../syncActions';
 
 // Each test loads and drives two previews.
@@ -10,10 +11,7 @@ function getPlaceRow(preview: Preview, name: string) {
 }
 
 async function addPlace(preview: Preview, name: string, code: string) {
-  await preview.pressButton('Quick add');
-  await preview.typeText('Name', name);
-  await preview.typeText('Code', code);
-  await preview.pressButton('Save');
+  await submitQuickAdd(preview, name, code);
   await expect(getPlaceRow(preview, name)).toBeVisible();
 }
 

@@ -7,6 +7,7 @@ import {
 } from '../backupActions';
 import { test } from '../fixtures';
 import type { Preview } from '../Preview';
+import { submitQuickAdd } from '../submitQuickAdd';
 import {
   captureAllSizes,
   captureMainScreen,
@@ -26,10 +27,7 @@ async function openRestoreScreen(preview: Preview) {
 }
 
 test('backup form', async ({ preview }) => {
-  await preview.pressButton('Quick add');
-  await preview.typeText('Name', 'Boat shed');
-  await preview.typeText('Code', '7305');
-  await preview.pressButton('Save');
+  await submitQuickAdd(preview, 'Boat shed', '7305');
   await preview.getControl('button', 'Back up').scrollIntoViewIfNeeded();
   await captureState(preview, 'backup-suggestion');
 
@@ -48,8 +46,16 @@ test('backup form', async ({ preview }) => {
   await preview.waitForText('The backup wasn’t saved');
   await captureState(preview, 'backup-failed');
 
-  await stallKeyDerivation(preview);
+  await preview.page.evaluate(() => {
+    const { vault } = window.fakePhone.runtime.getValue()!;
+    vault.readPhotoBytes = () => new Uint8Array(50_000_001);
+  });
   await preview.pressButton('Save backup');
+  await preview.waitForText('Too many photos for one backup');
+  await captureState(preview, 'backup-too-large');
+
+  await stallKeyDerivation(preview);
+  await preview.pressButton('Save without photos');
   await captureState(preview, 'backup-encrypting');
 });
 

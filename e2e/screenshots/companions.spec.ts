@@ -23,6 +23,13 @@ test('shortcuts, widget and watch', async ({ preview }) => {
   await captureState(preview, 'companions-watch-not-opened');
   await preview.selectPanelOption('Watch status', 'Not paired');
   await captureState(preview, 'companions-watch-not-paired');
+
+  await preview.page.evaluate(() => {
+    window.fakePhone.watch.getStatus = () =>
+      Promise.reject(new Error('Session inactive'));
+  });
+  await preview.selectPanelOption('Watch status', 'Ready');
+  await captureState(preview, 'companions-watch-failed');
 });
 
 test('shortcuts on Android', async ({ preview }) => {

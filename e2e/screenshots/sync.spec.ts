@@ -1,5 +1,6 @@
 import { test } from '../fixtures';
 import type { Preview } from '../Preview';
+import { submitQuickAdd } from '../submitQuickAdd';
 import { setUpFirstPhone } from '../syncActions';
 import {
   captureAllSizes,
@@ -64,14 +65,23 @@ test('sync key', async ({ preview }) => {
   await captureState(preview, 'sync-key-mistyped');
 });
 
+test('sync with unreadable records', async ({ preview }) => {
+  await setUpFirstPhone(preview);
+  await preview.startFreshInstall();
+  await preview.setPanelCheckbox('Account owns Plus', true);
+  await preview.selectPanelOption('Record store', 'Returns null');
+  await preview.openTab('Settings');
+  await preview.pressButton('Devices and sync key');
+  await preview.getControl('switch', 'Sync, Off').click();
+  await preview.waitForText(/synced items couldn’t be read$/);
+  await captureState(preview, 'sync-unreadable');
+});
+
 test('sync failures', async ({ preview }) => {
   await setUpFirstPhone(preview);
   await preview.setPanelCheckbox('Online', false);
   await preview.openTab('Places');
-  await preview.pressButton('Quick add');
-  await preview.typeText('Name', 'Boat shed');
-  await preview.typeText('Code', '7305');
-  await preview.pressButton('Save');
+  await submitQuickAdd(preview, 'Boat shed', '7305');
   await preview.getControl('button', /^Sync pending/).waitFor();
   await captureState(preview, 'sync-banner-pending');
   await preview.pressButton(/^Sync pending/);
@@ -84,6 +94,9 @@ test('sync failures', async ({ preview }) => {
   await preview.selectPanelOption('Record store', 'Refuses');
   await preview.pressButton('Try again');
   await captureState(preview, 'sync-refused');
+
+  await preview.selectPanelOption('Cloud account', 'Signed out');
+  await captureState(preview, 'sync-signed-out-while-on');
 
   await preview.selectPanelOption('Cloud account', 'Account B');
   await captureState(preview, 'sync-missing-key');

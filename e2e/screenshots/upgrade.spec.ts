@@ -1,4 +1,5 @@
 import { test } from '../fixtures';
+import { submitQuickAdd } from '../submitQuickAdd';
 import {
   captureAllSizes,
   captureMainScreen,
@@ -10,10 +11,7 @@ test.beforeEach(async ({ preview }) => {
 });
 
 test('upgrade at the free limit', async ({ preview }) => {
-  await preview.pressButton('Quick add');
-  await preview.typeText('Name', 'Boat shed');
-  await preview.typeText('Code', '7305');
-  await preview.pressButton('Save');
+  await submitQuickAdd(preview, 'Boat shed', '7305');
   await preview.waitForText('Buy for $9.99');
   await captureMainScreen(preview, 'upgrade');
 });
