@@ -116,6 +116,9 @@ test('long list over the free limit', async ({ preview }) => {
 
   await preview.pressButton('Select none');
   await captureState(preview, 'import-none-selected');
+
+  await preview.pressButton('Back');
+  await captureState(preview, 'import-return-to-source');
 });
 
 test('failed save', async ({ preview }) => {
@@ -125,11 +128,4 @@ test('failed save', async ({ preview }) => {
   await preview.pressButton('Save 1 code');
   await preview.waitForText(/^That wasn’t saved/);
   await captureState(preview, 'import-save-failed');
-});
-
-test('every line skipped', async ({ preview }) => {
-  await openImport(preview);
-  await submitNotes(preview, 'Storage 214 5580');
-  await preview.pressButton('Skip');
-  await captureState(preview, 'import-all-skipped');
 });

@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -19,9 +21,9 @@ export default function ImportScreen({
   const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [isPreviewEdited, setIsPreviewEdited] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const canReturnToSource = preview !== null && !isPreviewEdited;
+  const [isConfirmingReturn, setIsConfirmingReturn] = useState(false);
 
-  useBackButton(useIsFocused() && canReturnToSource, () => setPreview(null));
+  useBackButton(useIsFocused() && preview !== null, requestReturnToSource);
 
   // An effect, so that `DiscardSheet` has stopped blocking the navigation.
   useEffect(() => {
@@ -30,16 +32,34 @@ export default function ImportScreen({
     }
   }, [isSaved, navigation]);
 
+  function returnToSource(): void {
+    setPreview(null);
+    setIsPreviewEdited(false);
+    setIsConfirmingReturn(false);
+  }
+
+  function requestReturnToSource(): void {
+    if (isPreviewEdited) {
+      setIsConfirmingReturn(true);
+    } else {
+      returnToSource();
+    }
+  }
+
   function editPreview(nextPreview: ImportPreview): void {
-    setPreview(nextPreview);
-    setIsPreviewEdited(true);
+    if (nextPreview.rows.length + nextPreview.ambiguousLines.length === 0) {
+      returnToSource();
+    } else {
+      setPreview(nextPreview);
+      setIsPreviewEdited(true);
+    }
   }
 
   return (
     <Screen>
       <ScreenHeader
         title={t('importing.title')}
-        onBack={canReturnToSource ? () => setPreview(null) : navigation.goBack}
+        onBack={preview === null ? navigation.goBack : requestReturnToSource}
       />
       {preview === null ? (
         <SourceStep text={text} onChangeText={setText} onPreview={setPreview} />
@@ -50,6 +70,17 @@ export default function ImportScreen({
           onSaved={() => setIsSaved(true)}
         />
       )}
+      <ConfirmationSheet
+        isOpen={isConfirmingReturn}
+        isDestructive
+        icon={Undo2}
+        title={t('importing.returnToSource.title')}
+        message={t('importing.returnToSource.message')}
+        confirmLabel={t('importing.returnToSource.confirm')}
+        cancelLabel={t('importing.returnToSource.cancel')}
+        onConfirm={returnToSource}
+        onClose={() => setIsConfirmingReturn(false)}
+      />
       <DiscardSheet
         title={t('importing.discard.title')}
         message={t('importing.discard.message')}

@@ -133,9 +133,15 @@ export function acceptCandidate(
   target: AmbiguousLine,
   entry: ImportEntry,
 ): ImportPreview {
-  const candidates = target.candidates.filter(
-    ({ value }) => !value.includes(entry.value) && !entry.value.includes(value),
-  );
+  const candidates = target.candidates
+    .filter(
+      ({ value }) =>
+        !value.includes(entry.value) && !entry.value.includes(value),
+    )
+    .map(candidate => ({
+      ...candidate,
+      placeName: candidate.placeName || entry.placeName,
+    }));
   const remainder =
     candidates.length > 0 && target.candidates.length > 1
       ? [{ ...target, candidates }]

@@ -5,14 +5,11 @@ import {
 } from '../../models/importEntry';
 import { findHeader, findMissingColumn } from './csv/findHeader';
 import { findHeadings } from './notes/findHeadings';
-import {
-  listFallbackCandidates,
-  splitSpacedValue,
-} from './notes/listCandidates';
+import { listCandidates } from './notes/listCandidates';
 import type { Heading } from './notes/parseHeading';
 import { hasCodes, parseLines, type NoteLine } from './notes/parseLines';
 import { splitLines } from './notes/splitLines';
-import { containsWord, COPULA } from './notes/vocabulary';
+import { containsWord, COPULA, isStandaloneLabel } from './notes/vocabulary';
 import { parseCsv } from './parseCsv';
 import {
   buildErrorResult,
@@ -21,20 +18,27 @@ import {
   mergeResults,
 } from './parseResult';
 
-/** Under a heading the line's own name is a label; a lone label is the name. */
-function resolvePlaceName(
-  entry: ImportEntry,
-  heading: Heading | undefined,
-): ImportEntry {
-  const { placeName, label, value } = entry;
-  if (heading !== undefined) {
-    return {
-      placeName: heading.placeName,
-      label: `${placeName} ${label}`.trim(),
-      value,
-    };
-  }
-  return placeName === '' ? { placeName: label, label: '', value } : entry;
+/** Under a heading the line's own name is a label. */
+function applyHeading(entry: ImportEntry, heading: Heading): ImportEntry {
+  const label = `${entry.placeName} ${entry.label}`.trim();
+  return { ...entry, placeName: heading.placeName, label };
+}
+
+function moveLabelToEmptyName(entry: ImportEntry): ImportEntry {
+  return entry.placeName === ''
+    ? { ...entry, placeName: entry.label, label: '' }
+    : entry;
+}
+
+function resolveEntry(entry: ImportEntry, heading?: Heading): ImportEntry {
+  return heading ? applyHeading(entry, heading) : moveLabelToEmptyName(entry);
+}
+
+/** `door` stays a label here, so that the user is asked for the name. */
+function resolveCandidate(entry: ImportEntry, heading?: Heading): ImportEntry {
+  return heading || isStandaloneLabel(entry.label)
+    ? resolveEntry(entry, heading)
+    : entry;
 }
 
 function isPlaceCertain(line: NoteLine, heading: Heading | undefined): boolean {
@@ -52,13 +56,7 @@ function resolveLine(
   line: NoteLine,
   heading: Heading | undefined,
 ): ParseResult {
-  const ownEntries = hasCodes(line)
-    ? line.entries
-    : listFallbackCandidates(line);
-  if (ownEntries === null) {
-    return { entries: [], ambiguousLines: [] };
-  }
-  const entries = ownEntries.map(entry => resolvePlaceName(entry, heading));
+  const entries = line.entries.map(entry => resolveEntry(entry, heading));
   if (
     hasCodes(line) &&
     line.isCertain &&
@@ -67,10 +65,13 @@ function resolveLine(
   ) {
     return { entries, ambiguousLines: [] };
   }
-  const candidates = hasCodes(line)
-    ? entries.flatMap(splitSpacedValue)
-    : entries;
-  return { entries: [], ambiguousLines: [{ text: line.text, candidates }] };
+  const candidates = listCandidates(line)?.map(entry =>
+    resolveCandidate(entry, heading),
+  );
+  return {
+    entries: [],
+    ambiguousLines: candidates ? [{ text: line.text, candidates }] : [],
+  };
 }
 
 function startsWithTableHeader(text: string): boolean {

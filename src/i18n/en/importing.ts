@@ -21,7 +21,7 @@ export const importing = {
     notUtf8:
       'It isn’t UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8”.',
     missingColumn:
-      'It has no “{{column}}” column. The top row needs “name” and “code”.',
+      'It has no “{{column}}” column. Type “{{column}}” above the right column and try again.',
     invalidQuotes:
       'Row {{rowNumber}} has a stray quotation mark. Fix it and try again.',
     unreadable:
@@ -84,6 +84,12 @@ export const importing = {
     placeName: 'Place',
     label: 'Label (optional)',
     value: 'Code',
+  },
+  returnToSource: {
+    title: 'Go back a step?',
+    message: 'You’ll lose the changes you made to this list.',
+    confirm: 'Go back',
+    cancel: 'Keep editing',
   },
   discard: {
     title: 'Discard this import?',

@@ -195,6 +195,26 @@ describe('ImportScreen', () => {
     expect(screen.getByDisplayValue('Mum: 4821')).toBeOnTheScreen();
   });
 
+  it('returns from an edited preview to the notes after a confirmation', async () => {
+    await renderImport();
+    await submitNotes('Mum: 4821');
+    await pressControl('checkbox', /^Mum/);
+
+    await pressButton('Back');
+    await pressButton('Go back');
+
+    expect(screen.getByDisplayValue('Mum: 4821')).toBeOnTheScreen();
+  });
+
+  it('returns to the notes when every line is skipped', async () => {
+    await renderImport();
+    await submitNotes('Storage 214 5580');
+
+    await pressButton('Skip');
+
+    expect(screen.getByDisplayValue('Storage 214 5580')).toBeOnTheScreen();
+  });
+
   it('asks before it discards typed notes', async () => {
     await renderImport();
     await typeText('Your notes', 'Mum: 4821');

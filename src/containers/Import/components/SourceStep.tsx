@@ -27,7 +27,7 @@ interface SourceStepProps {
   onPreview: (preview: ImportPreview) => void;
 }
 
-const styles = StyleSheet.create({ notesInput: { height: 200 } });
+const styles = StyleSheet.create({ notesInput: { height: 160 } });
 
 export function SourceStep({
   text,
@@ -41,6 +41,7 @@ export function SourceStep({
 
   function changeText(nextText: string): void {
     textSource.clearError();
+    fileSource.clearError();
     onChangeText(nextText);
   }
 
@@ -60,13 +61,6 @@ export function SourceStep({
           title={t('importing.introTitle')}
           message={t('importing.introMessage')}
         />
-        {fileSource.errorMessage !== undefined && (
-          <Banner
-            tone='danger'
-            title={t('importing.errors.fileTitle')}
-            message={fileSource.errorMessage}
-          />
-        )}
         <TextField
           {...PRIVATE_INPUT_PROPS}
           multiline
@@ -85,6 +79,13 @@ export function SourceStep({
           size='medium'
           onPress={appendClipboardText}
         />
+        {fileSource.errorMessage !== undefined && (
+          <Banner
+            tone='danger'
+            title={t('importing.errors.fileTitle')}
+            message={fileSource.errorMessage}
+          />
+        )}
         <Card className='mt-3'>
           <ListRow
             icon={FileSpreadsheet}

@@ -37,6 +37,22 @@ describe('the import preview', () => {
     expect(rows).toMatchObject([{ isDuplicate: false, isChecked: true }]);
   });
 
+  it('gives the typed name to the other code of a sentence', async () => {
+    const { vault, preview } = await previewNotes(
+      'Hi! The gate is 4821 and your lockbox is 5555',
+    );
+    const [line] = preview.ambiguousLines;
+
+    const { ambiguousLines } = acceptCandidate(vault, preview, line, {
+      ...line.candidates[0],
+      placeName: 'Loft',
+    });
+
+    expect(ambiguousLines[0].candidates).toEqual([
+      { placeName: 'Loft', label: 'lockbox', value: '5555' },
+    ]);
+  });
+
   it('keeps a line in review while it holds another code', async () => {
     const { vault, preview } = await previewNotes('Mum 4821, Dad 5555');
     const [line] = preview.ambiguousLines;

@@ -12,7 +12,7 @@ const CODE_IN_TEXT =
   /\p{L}{2}:?\s[#*]?\d{3}|\d{3}[#*]?(?:[,;]\s|\s[(/]|\s\p{L}{2})/u;
 
 /** Lists the codes within a cell such as `gate 1111, door 2222`, then the cell. */
-function listCandidates(entry: ImportEntry): ImportEntry[] {
+function listCellCandidates(entry: ImportEntry): ImportEntry[] {
   const candidate = removeInvalidFields(entry);
   const codes = CODE_IN_TEXT.test(entry.value)
     ? parseLine(entry.value.replace(/\s+/g, ' ')).entries
@@ -81,7 +81,7 @@ export function resolveRow(cells: string[], header: CsvHeader): ParseResult {
   if (uncertainEntries.length === 0) {
     return { entries, ambiguousLines: [] };
   }
-  const candidates = uncertainEntries.flatMap(listCandidates);
+  const candidates = uncertainEntries.flatMap(listCellCandidates);
   const [invalidColumn] = codes.flatMap(listInvalidColumns);
   return { entries, ambiguousLines: [{ text, candidates, invalidColumn }] };
 }

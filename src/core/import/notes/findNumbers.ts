@@ -11,7 +11,7 @@ export interface NumberMatches {
   suffix: string;
 }
 
-/** Text that says of itself that it is no code. */
+/** Unambiguous contact details, which are never offered for review. */
 const EXPLICIT_CONTACT_PATTERNS = {
   link: /(?:https?:\/\/|www\.)\S+/gi,
   email: /\b[\w.+-]{1,64}@[\w.-]{1,64}\.[a-z]{2,}/gi,

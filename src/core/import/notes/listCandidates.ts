@@ -2,7 +2,7 @@ import type { ImportEntry } from '../../../models/importEntry';
 import { MAX_CODES_PER_LINE } from '../parseResult';
 import { findNumbers, removeExplicitContacts } from './findNumbers';
 import { parseCaption } from './parseCaption';
-import type { SourceLine } from './splitLines';
+import { hasCodes, type NoteLine } from './parseLines';
 import { containsCodeWord, containsLabelWord } from './vocabulary';
 
 /** A last word that follows a separator, as in `Shed: heron`. */
@@ -13,7 +13,7 @@ const FINAL_SHORT_NUMBER = /(?<= )\d\d?$/;
 const MIN_GROUP_LENGTH = 4;
 
 /** Offers `5580` and `214 5580` for `Storage 214 5580`. */
-export function splitSpacedValue(entry: ImportEntry): ImportEntry[] {
+function splitSpacedValue(entry: ImportEntry): ImportEntry[] {
   const groups = entry.value.split(/[ ,/]/);
   const alternatives = groups.filter(
     group => groups.length > 1 && group.length >= MIN_GROUP_LENGTH,
@@ -29,10 +29,9 @@ export function splitSpacedValue(entry: ImportEntry): ImportEntry[] {
 
 /**
  * Lists the candidates of a line in which `parseLine` found no code: numbers
- * that it read as something else, or a code of letters. Returns null when the
- * line cannot hold a code.
+ * that it read as something else, or a code of letters.
  */
-export function listFallbackCandidates(line: SourceLine): ImportEntry[] | null {
+function listFallbackCandidates(line: NoteLine): ImportEntry[] | null {
   const hasLabel = containsLabelWord(line.text);
   const text = hasLabel ? line.text : removeExplicitContacts(line.text);
   const numbers = findNumbers(text).numbers.filter(
@@ -58,4 +57,11 @@ export function listFallbackCandidates(line: SourceLine): ImportEntry[] | null {
     containsCodeWord(text) ||
     (hasLabel && /\d/.test(text));
   return canHoldCode ? [] : null;
+}
+
+/** Returns null when `line` cannot hold a code. */
+export function listCandidates(line: NoteLine): ImportEntry[] | null {
+  return hasCodes(line)
+    ? line.entries.flatMap(splitSpacedValue)
+    : listFallbackCandidates(line);
 }

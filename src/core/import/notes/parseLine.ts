@@ -33,7 +33,8 @@ const PARENTHETICAL = /\([^()]*\)/g;
 function parseCode(value: string, captionText: string): ParsedLine {
   const caption = parseCaption(captionText);
   if (isSentence(`${caption.placeName} ${caption.label}`)) {
-    return { entries: [{ placeName: '', label: '', value }], isCertain: false };
+    const label = isSentence(caption.label) ? '' : caption.label;
+    return { entries: [{ placeName: '', label, value }], isCertain: false };
   }
   const evidence = findEvidence(captionText, value);
   return {

@@ -28,7 +28,7 @@ function parseSourceLine(sourceLine: SourceLine): NoteLine {
 
 /**
  * A code alone on its line continues the text above it, unless that text
- * follows an unclaimed code and could therefore belong to either.
+ * follows another lone code and could therefore belong to either.
  */
 function joinLoneCodes(parsedLines: NoteLine[]): NoteLine[] {
   const lines: NoteLine[] = [];
