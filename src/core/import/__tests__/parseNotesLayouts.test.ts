@@ -130,10 +130,13 @@ describe('parseNotes, for several lines', () => {
     });
   });
 
-  it('does not take a sentence as the name of the code under it', () => {
-    expect(parseNotes('Hi Anna, welcome!\nDoor code: 4821')).toMatchObject({
-      entries: [],
-      ambiguousLines: [{ text: 'Door code: 4821' }],
-    });
-  });
+  it.each(['Hi Anna, welcome!', 'You’re all set for Friday.'])(
+    'does not take %j as the name of the code under it',
+    sentence => {
+      expect(parseNotes(`${sentence}\nDoor code: 4821`)).toMatchObject({
+        entries: [],
+        ambiguousLines: [{ text: 'Door code: 4821' }],
+      });
+    },
+  );
 });

@@ -6,8 +6,8 @@ function createWordPattern(alternatives: string): RegExp {
 
 /** Announces a code and adds nothing to its label. */
 export const CODE_WORD = createWordPattern(`
-  code pin pincode passcode combo combination kod koden kode koodi código codigo
-  codice clave senha κωδικός код קוד 暗証番号 密码 密碼 비밀번호
+  code pin pincode passcode combo combination kod koden kode koodi código
+  codigo codice clave senha κωδικός код קוד 暗証番号 密码 密碼 비밀번호
 `);
 
 /** Ends in a code word, as `digicode` and `portkod` do. */
@@ -17,14 +17,16 @@ const COMPOUND_CODE_WORD = createWordPattern(
 
 /** Names what a code opens. */
 export const LABEL_WORD = createWordPattern(`
-  doors? gates? lock locker lockbox padlock keysafe k/?s keybox callbox keypad key box safe
-  alarm garage entrance entry access lobby intercom buzzer elevator lift shed
-  mailbox mailroom pool parking basement cellar laundry barrier bike front back side rear
-  main inner outer upstairs downstairs port porten .{0,12}dörr gård grind larm
-  förråd tvättstuga .{0,12}lås dør nyckel.{0,6} nøkkel.{0,6} ovi porte portail grille entrée? cour
-  interphone alarme cadenas .{0,12}tür tor hoftor eingang schlüssel.{0,8} spind
-  .{0,12}schloss immeuble puerta portal portón garaje alarma candado taquilla porta portão
-  portone cancello .{0,8}deur poort sleutel.{0,8} домофон дверь ворота שער דלת 玄関 オートロック 门禁 현관
+  doors? gates? lock locker lockbox padlock keysafe k/?s keybox callbox keypad
+  key box safe alarm garage entrance entry access lobby intercom buzzer
+  elevator lift shed mailbox mailroom pool parking basement cellar laundry
+  barrier bike front back side rear main inner outer upstairs downstairs port
+  porten .{0,12}dörr gård grind larm förråd tvättstuga .{0,12}lås dør
+  nyckel.{0,6} nøkkel.{0,6} ovi porte portail grille entrée? cour interphone
+  alarme cadenas .{0,12}tür tor hoftor eingang schlüssel.{0,8} spind
+  .{0,12}schloss immeuble puerta portal portón garaje alarma candado taquilla
+  porta portão portone cancello .{0,8}deur poort sleutel.{0,8} домофон дверь
+  ворота שער דלת 玄関 オートロック 门禁 현관
 `);
 
 /** A label that can also be the name of a place, as in `Bike lock 0042`. */
@@ -42,8 +44,8 @@ export const LABEL_MODIFIER = createWordPattern(
 /** Can end a place's name even in lowercase. */
 export const PLACE_WORD = createWordPattern(`
   house home flat apartment office work studio gym shop school cabin cottage
-  building room storage garden yard street road lane court park place club
-  hall hut store centre center church clinic depot warehouse farm lodge
+  building room storage garden yard street road lane court park place club hall
+  hut store centre center church clinic depot warehouse farm lodge
 `);
 
 /** Usually precedes its own number, as in `room 1204`. */
@@ -60,8 +62,9 @@ export const COPULA = createWordPattern('is est ist är er es é è');
 
 /** Occurs in a sentence and not in a name. */
 export const SENTENCE_WORD = createWordPattern(`
-  i you your we it it['’]s is are has have can use enter type said says hi hey
-  hello dear welcome thanks please remember buy pay here this that est ist är hej bonjour
+  (?:i|you|we|it)(?:['’].{1,2})? your is are has have can use enter type said
+  says hi hey hello dear welcome thanks please remember buy pay here this that
+  est ist är hej bonjour
 `);
 
 /** Marks a heading as the title of a list and not the name of a place. */
@@ -73,13 +76,14 @@ export const TITLE_WORD = createWordPattern(`
 /** Suggests a number of another kind, or a code that needs explanation. */
 export const UNCERTAINTY_WORD = createWordPattern(`
   wi-?fi wlan ssid network router password pass pw pwd passwort lösenord passe
-  contraseña booking reservation confirmation ref reference order invoice ticket
-  tracking flight account member.{0,4} policy serial id card iban sort plate
-  promo discount coupon voucher verification otp error zip zipcode postcode
-  postkod eircode barcode geocode  postal plz postnummer tel tél phone mobile cell call ext extension check-?in
-  check-?out rent price cost total deposit budget balance born birthday not
-  maybe or then press puis expired changed wrong broken anymore longer salary score steps weight
-  mileage meter year .{0,12}(?:number|nummer) numéro número
+  contraseña booking reservation confirmation ref reference order invoice
+  ticket tracking flight account member.{0,4} policy serial id card iban sort
+  plate promo discount coupon voucher verification otp error zip zipcode
+  postcode postkod eircode barcode geocode postal plz postnummer tel tél phone
+  mobile cell call ext extension check-?in check-?out rent price cost total
+  deposit budget balance born birthday not maybe or then press puis expired
+  changed wrong broken anymore longer salary score steps weight mileage meter
+  year .{0,12}(?:number|nummer) numéro número
 `);
 
 /** Suggests that a code is not the current one. */
