@@ -68,7 +68,8 @@ export const passes = {
     endsWithCode:
       'Ends {{expiry}}, when a code in it expires. Your location isn’t shared.',
     label: 'Label',
-    labelPlaceholder: 'Optional. Your guest sees it too.',
+    labelPlaceholder: 'Optional',
+    labelHint: 'Your guest sees this label.',
     activePasses: 'Active passes',
     shareAgainHint: 'Tap a pass to share it again.',
     submit: 'Create and share',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { isExpired } from '../../../core/places/expiry';
 import type { PlaceSummary } from '../../../models/placeSummary';
@@ -36,16 +38,21 @@ export function PassFields({ place, form, now }: PassFieldsProps): ReactNode {
         now={now}
         onChange={validity => updateValues({ validity })}
       />
-      <TextField
-        label={t('passes.share.label')}
-        placeholder={t('passes.share.labelPlaceholder')}
-        fill='surface'
-        labelVariant='overline'
-        value={values.label}
-        error={errors.label}
-        enterKeyHint='done'
-        onChangeText={label => updateValues({ label })}
-      />
+      <View className='gap-2'>
+        <TextField
+          label={t('passes.share.label')}
+          placeholder={t('passes.share.labelPlaceholder')}
+          fill='surface'
+          labelVariant='overline'
+          value={values.label}
+          error={errors.label}
+          enterKeyHint='done'
+          onChangeText={label => updateValues({ label })}
+        />
+        <Text variant='caption' color='muted' className='px-1'>
+          {t('passes.share.labelHint')}
+        </Text>
+      </View>
     </>
   );
 }
