@@ -3,6 +3,7 @@ import { i18n } from '../../i18n';
 import { KeychainError } from '../../services/Keychain';
 import type { Services } from '../../services/Services';
 import type { BackgroundKey } from './BackgroundKey';
+import { isCorruptionError } from './isCorruptionError';
 import {
   getMasterKeyName,
   readKeyVersion,
@@ -70,11 +71,9 @@ export class VaultLock {
 
   /** Moves the ciphertext aside; the next unlock creates a new key version. */
   archiveVault(): Promise<void> {
-    const { database } = this.services;
     return this.clearVault(async () => {
-      migrateDatabase(database);
-      if (hasStoredRecords(database)) {
-        await database.archiveFile();
+      if (this.isArchiveRequired()) {
+        await this.services.database.archiveFile();
       }
     });
   }
@@ -115,6 +114,21 @@ export class VaultLock {
       throw new KeychainError('cancelled');
     }
     this.vault.loadRecords(cipher);
+  }
+
+  private isArchiveRequired(): boolean {
+    const { database } = this.services;
+    try {
+      migrateDatabase(database);
+      return (
+        readKeyVersion(this.services) !== null || hasStoredRecords(database)
+      );
+    } catch (error) {
+      if (isCorruptionError(error)) {
+        return true;
+      }
+      throw error;
+    }
   }
 
   /** Excludes unlocks, which would use a removed key for the next database. */
