@@ -16,8 +16,17 @@ import { usePlaceSave } from './hooks/usePlaceSave';
 
 const EMPTY_DRAFT: QuickAddValues = { name: '', codeValue: '' };
 
+interface QuickAddSheetProps extends SheetProps {
+  /** `onClose` follows. */
+  onSaved: () => void;
+}
+
 /** Keeps its draft until it is saved, however the sheet is closed. */
-export function QuickAddSheet({ isOpen, onClose }: SheetProps): ReactNode {
+export function QuickAddSheet({
+  isOpen,
+  onSaved,
+  onClose,
+}: QuickAddSheetProps): ReactNode {
   const { t } = useTranslation();
   const { position } = useRuntime();
   const { clock } = useServices();
@@ -28,6 +37,7 @@ export function QuickAddSheet({ isOpen, onClose }: SheetProps): ReactNode {
   async function saveDraft(values: QuickAddValues): Promise<void> {
     const pin = selectQuickAddPin(position.getValue(), clock.getTime());
     if (await savePlace(buildQuickAddSubmission(placeId, values, pin))) {
+      onSaved();
       onClose();
       setPlaceId(createId());
       setDraft(EMPTY_DRAFT);

@@ -20,6 +20,8 @@ export default function PlacesScreen(): ReactNode {
   const navigation = useAppNavigation();
   const places = usePlaces();
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  // As the list's key, it clears a filter that would hide the new place.
+  const [quickAddCount, setQuickAddCount] = useState(0);
 
   usePositionTracking(useIsFocused());
 
@@ -48,10 +50,11 @@ export default function PlacesScreen(): ReactNode {
       {places.length === 0 ? (
         <EmptyPlaces onQuickAdd={() => setIsQuickAddOpen(true)} />
       ) : (
-        <FilterablePlaceList />
+        <FilterablePlaceList key={quickAddCount} />
       )}
       <QuickAddSheet
         isOpen={isQuickAddOpen}
+        onSaved={() => setQuickAddCount(count => count + 1)}
         onClose={() => setIsQuickAddOpen(false)}
       />
     </Screen>

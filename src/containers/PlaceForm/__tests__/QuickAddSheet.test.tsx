@@ -12,6 +12,7 @@ import {
   advanceTime,
   changePhoneState,
   pressButton,
+  typeText,
 } from '../../../../test/support/userActions';
 
 const PLACE_AT_FREE_LIMIT = buildPlace({
@@ -50,6 +51,16 @@ it('keeps the typed text when it is dismissed', async () => {
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gym locker');
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('0070');
+});
+
+it('lists the new place despite an earlier search', async () => {
+  await renderUnlockedApp({ places: [buildPlace()] });
+  await typeText('Search name or tag', 'Maple');
+  await fillQuickAdd('Gym', '0042');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: /^Gym,/ })).toBeOnTheScreen();
 });
 
 it('is empty after a save', async () => {

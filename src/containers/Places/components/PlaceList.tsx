@@ -1,7 +1,6 @@
 import {
   useCallback,
   useEffect,
-  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -16,18 +15,16 @@ import {
 
 import { DeletePlaceSheet } from '../../../components/DeletePlaceSheet';
 import {
-  filterPlaces,
   isFilterActive,
   type PlaceFilter,
 } from '../../../core/places/filterPlaces';
-import { sortPlaces, type LocatedPlace } from '../../../core/places/sortPlaces';
+import type { LocatedPlace } from '../../../core/places/sortPlaces';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useSettings } from '../../../hooks/useSettings';
-import { usePlace, usePlaces } from '../../../reducers/PlacesProvider';
+import { usePlace } from '../../../reducers/PlacesProvider';
+import { BackupSuggestionBanner } from '../../Backup/BackupSuggestionBanner';
 import { useSyncRefresh } from '../../Sync/useSyncRefresh';
 import { useListInteraction } from '../hooks/useListInteraction';
-import { useListPosition } from '../hooks/useListPosition';
-import { useNearbyPlace } from '../hooks/useNearbyPlace';
+import { usePlaceRows } from '../hooks/usePlaceRows';
 import { ListHeading } from './ListHeading';
 import { NearbyCard } from './NearbyCard';
 import { NoResults } from './NoResults';
@@ -41,39 +38,30 @@ interface PlaceListProps {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 16, paddingBottom: 24 },
+  footer: { paddingTop: 12 },
 });
 
 export function PlaceList({
   filter,
   onFilterChange,
 }: PlaceListProps): ReactNode {
-  const places = usePlaces();
-  const { sortOrder } = useSettings();
   const now = useCurrentTime();
   const refreshProps = useSyncRefresh();
   const listRef = useRef<FlashListRef<LocatedPlace>>(null);
   const { isInteracting, touchHandlers, handleScroll } = useListInteraction();
   const [isCardInUse, setIsCardInUse] = useState(false);
-  const { position, isConfirmed } = useListPosition(
-    () => isCardInUse || isInteracting(),
-  );
+  const { rows, nearby, hasPosition } = usePlaceRows({
+    filter,
+    now,
+    isPositionPaused: () => isCardInUse || isInteracting(),
+  });
   const [placeIdToDelete, setPlaceIdToDelete] = useState<string | null>(null);
   const placeToDelete = usePlace(placeIdToDelete);
+  const isFiltered = isFilterActive(filter);
+  const nearbyPlaceId = nearby?.place.id;
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
-
-  const sortedRows = useMemo(
-    () => sortPlaces(places, position, sortOrder),
-    [places, position, sortOrder],
-  );
-  const rows = useMemo(
-    () => filterPlaces(sortedRows, filter),
-    [sortedRows, filter],
-  );
-  const isFiltered = isFilterActive(filter);
-  const nearby = useNearbyPlace(isConfirmed ? sortedRows : [], now);
-  const nearbyPlaceId = nearby?.place.id;
 
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<LocatedPlace>) => (
@@ -112,14 +100,20 @@ export function PlaceList({
               />
             )}
             {!isFiltered && <PlacesBanners />}
+            {!isFiltered && !nearby && <BackupSuggestionBanner />}
             {rows.length > 0 && (
               <ListHeading
                 resultCount={isFiltered ? rows.length : null}
-                canSortByDistance={position !== null}
+                canSortByDistance={hasPosition}
               />
             )}
           </View>
         }
+        // Under the card, the suggestion would push the rows off the screen.
+        ListFooterComponent={
+          !isFiltered && nearby ? <BackupSuggestionBanner /> : null
+        }
+        ListFooterComponentStyle={styles.footer}
         ListEmptyComponent={
           <View className='pt-6'>
             <NoResults filter={filter} onFilterChange={onFilterChange} />

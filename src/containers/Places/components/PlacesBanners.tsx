@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { BackupSuggestionBanner } from '../../Backup/BackupSuggestionBanner';
 import { ReminderWarningBanner } from '../../Reminders/ReminderWarningBanner';
 import { SyncStatusBanner } from '../../Sync/SyncStatusBanner';
 import { DamagedRecordsBanner } from './DamagedRecordsBanner';
@@ -12,7 +11,6 @@ export function PlacesBanners(): ReactNode {
       <DamagedRecordsBanner />
       <ReminderWarningBanner />
       <SyncStatusBanner />
-      <BackupSuggestionBanner />
     </>
   );
 }
