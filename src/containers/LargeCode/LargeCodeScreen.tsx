@@ -88,7 +88,6 @@ export default function LargeCodeScreen({
       </ScreenScrollView>
       {codes.length > 1 && (
         <ScreenFooter isTransparent>
-          {' '}
           <Button
             label={t('codes.next', {
               label: labels[(codeIndex + 1) % codes.length],
