@@ -14,7 +14,7 @@ interface GcmStream {
 }
 
 /** The part of the `node:crypto` API that react-native-quick-crypto shares. */
-export interface CryptoLibrary {
+interface CryptoLibrary {
   randomBytes(byteCount: number): Uint8Array;
   createCipheriv(
     algorithm: typeof ALGORITHM,

@@ -38,7 +38,6 @@ export interface DatePickerProps {
   mode: 'date' | 'time';
   value: Date;
   minimumDate?: Date;
-  maximumDate?: Date;
   /** `#RRGGBB` */
   tintColor: string;
   isDark: boolean;

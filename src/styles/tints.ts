@@ -1,6 +1,6 @@
 import type { TintId } from '../models/settings';
 
-export interface Tint {
+interface Tint {
   fill: string;
   softLight: string;
   softDark: string;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { HOUR_MS } from '../../src/constants/durations';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 /** The relative frequency of each command. */
 const COMMAND_WEIGHTS = {

@@ -49,11 +49,10 @@ function CalendarDay({
   day,
   value,
   minimumDate = day,
-  maximumDate = day,
   onChange,
 }: DatePickerProps & { day: Date }): ReactNode {
   const isSelected = isSameDay(day, value);
-  const isDisabled = endOfDay(day) < minimumDate || day > maximumDate;
+  const isDisabled = endOfDay(day) < minimumDate;
   const time = { hours: value.getHours(), minutes: value.getMinutes() };
   return (
     <Pressable

@@ -3,7 +3,7 @@ import type { SgNode } from '@ast-grep/napi';
 import { findCaptures } from '../findCaptures';
 import { getChildren, getChildText } from '../syntaxTree';
 
-export interface ObjcMessage {
+interface ObjcMessage {
   receiver: string;
   selector: string;
 }

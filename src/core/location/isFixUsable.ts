@@ -1,6 +1,6 @@
 import type { LocationFix } from '../../models/coordinates';
 
-export interface FixRequirements {
+interface FixRequirements {
   maxAgeMs: number;
   maxAccuracyM: number;
 }

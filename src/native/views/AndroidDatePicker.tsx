@@ -19,7 +19,6 @@ export function AndroidDatePicker({
   mode,
   value,
   minimumDate,
-  maximumDate,
   onChange,
 }: DatePickerProps): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +43,6 @@ export function AndroidDatePicker({
       mode,
       value,
       minimumDate,
-      maximumDate,
       is24Hour: locale.uses24HourClock(),
       onValueChange: (_event, date) => onChange(date),
     });

@@ -9,7 +9,7 @@ import {
 } from './vocabulary';
 
 /** What marks a number as a code: a label word, or a separator or keypad key. */
-export type Evidence = 'label' | 'symbol' | 'none';
+type Evidence = 'label' | 'symbol' | 'none';
 
 const SEPARATOR = /^ ?[:=|>→-]|[:=|>→-] ?$/;
 const KEYPAD_CODE = /^[#*]{0,2}[\dAB]{4,6}[#*]{0,2}$|^C\d{3,5}[XYZ]$/;

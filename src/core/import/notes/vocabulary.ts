@@ -16,7 +16,7 @@ const COMPOUND_CODE_WORD = createWordPattern(
 );
 
 /** Names what a code opens. */
-export const LABEL_WORD = createWordPattern(`
+const LABEL_WORD = createWordPattern(`
   doors? gates? lock locker lockbox padlock keysafe k/?s keybox callbox keypad
   key box safe alarm garage entrance entry access lobby intercom buzzer
   elevator lift shed mailbox mailroom pool parking basement cellar laundry
