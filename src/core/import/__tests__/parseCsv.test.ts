@@ -155,3 +155,10 @@ describe('parseCsv', () => {
     });
   });
 });
+
+it.each(['ask Tom', 'n/a'])('offers the code cell %j for review', cell => {
+  expect(parseCsv(`name,code\nMum,${cell}`)).toMatchObject({
+    entries: [],
+    ambiguousLines: [{ text: `Mum, ${cell}` }],
+  });
+});

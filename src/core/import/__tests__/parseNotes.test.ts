@@ -117,3 +117,17 @@ describe('parseNotes, for one line', () => {
     expect(parseNotes(text)).toStrictEqual(buildResult());
   });
 });
+
+it.each([
+  'Oak Hills key key 2468',
+  'Oak Hills gate key key 2468',
+  'Oak Hills pound 2468',
+])(
+  'offers %j for review, because its spelled-out keys belong to the code',
+  line => {
+    expect(parseNotes(line)).toMatchObject({
+      entries: [],
+      ambiguousLines: [{ text: line }],
+    });
+  },
+);

@@ -11,6 +11,9 @@ const KEYPAD_CODE = /^[A-Z#*]{0,3}\d[\dA-Z#* -]{2,15}$/;
 const CODE_IN_TEXT =
   /\p{L}{2}:?\s[#*]?\d{3}|\d{3}[#*]?(?:[,;]\s|\s[(/]|\s\p{L}{2})/u;
 
+/** A remark without a digit: `ask Tom`, `n/a`, `?`. */
+const REMARK = /^(?=\D*$).*[\s/?]/;
+
 /** Lists the codes within a cell such as `gate 1111, door 2222`, then the cell. */
 function listCellCandidates(entry: ImportEntry): ImportEntry[] {
   const candidate = removeInvalidFields(entry);
@@ -29,7 +32,7 @@ function listCellCandidates(entry: ImportEntry): ImportEntry[] {
 
 function isCodeCertain(value: string, header: CsvHeader): boolean {
   return header.hasExplicitCodeTitle
-    ? !CODE_IN_TEXT.test(value)
+    ? !CODE_IN_TEXT.test(value) && !REMARK.test(value)
     : KEYPAD_CODE.test(value);
 }
 

@@ -23,6 +23,9 @@ const NEVER_CERTAIN = /^(?:\d[ -]?){9,}$|^\*.*\*$/;
 const REQUIRES_LABEL =
   /^(?:\d[ -]?){7,}$|^[0-3]?\d-[01]?\d-\d+$|^\d+-\d+$|^[1-9]\d*00$|^\d+[a-z]+$|[a-z]{3}/;
 
+/** Spelled-out keypad keys, which are part of the code that follows them. */
+const KEY_NAMES = /\bkey[ ,]+key\b|\b(?:star|pound|hash) ?$/i;
+
 const MAX_CAPTION_WORD_COUNT = 12;
 /** The longest run of lowercase words that still counts as a name. */
 const MAX_LOWERCASE_WORD_COUNTS = { symbol: 4, label: 3, none: 1 };
@@ -65,6 +68,7 @@ export function isCaptionCertain(
   const lastWord = words[words.length - 1];
   if (
     /[:|]/.test(placeName) ||
+    KEY_NAMES.test(`${placeName} ${label}`) ||
     containsWord(`${lastWord} ${label}`, REVISION_WORD) ||
     (evidence === 'none' && UNIT_WORD.test(lastWord))
   ) {
