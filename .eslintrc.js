@@ -44,7 +44,13 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'build/', 'vendor/', '!.eslintrc.js'],
+  ignorePatterns: [
+    '/android/',
+    '/ios/',
+    '/build/',
+    '/vendor/',
+    '!.eslintrc.js',
+  ],
   settings: {
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },
@@ -73,7 +79,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
+      files: ['*.ts', '*.tsx', '*.mts', '*.mjs'],
       parser: '@typescript-eslint/parser',
       plugins: ['@typescript-eslint/eslint-plugin'],
       rules: {

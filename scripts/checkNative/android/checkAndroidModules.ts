@@ -50,13 +50,14 @@ export function checkAndroidModules(
 ): string[] {
   const types = listTypes(files, /^android\/app\/.*\.kt$/);
   const reactPackage = findSubclass(types, 'BaseReactPackage');
-  const packageSource = reactPackage ? getText(files, reactPackage.filePath) : '';
+  const packageSource = reactPackage
+    ? getText(files, reactPackage.filePath)
+    : '';
 
-  return specs
-    .flatMap(spec => {
-      const moduleClass = findSubclass(types, spec.typeName);
-      return moduleClass
-        ? checkModuleClass(moduleClass, spec, packageSource)
-        : [`android/app: missing subclass of ${spec.typeName}`];
-    });
+  return specs.flatMap(spec => {
+    const moduleClass = findSubclass(types, spec.typeName);
+    return moduleClass
+      ? checkModuleClass(moduleClass, spec, packageSource)
+      : [`android/app: missing subclass of ${spec.typeName}`];
+  });
 }

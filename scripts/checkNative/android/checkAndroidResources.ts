@@ -3,13 +3,17 @@ import { getText, listPaths, type ProjectFiles } from '../projectFiles';
 import { readGradleModules, type GradleModule } from './gradleModules';
 
 const RESOURCE_FILE_PATTERN = /\/res\/([a-z]+)[\w-]*\/(\w+)\./g;
-const VALUE_PATTERN = /<(bool|color|dimen|integer|plurals|string|style)\s+name="([\w.]+)"/g;
+const VALUE_PATTERN =
+  /<(bool|color|dimen|integer|plurals|string|style)\s+name="([\w.]+)"/g;
 const ID_PATTERN = /"@\+(id)\/(\w+)"/g;
 const APPCOMPAT_PATTERN = /\/abc_/;
 
 /** Returns `type/name` for each match of a `pattern` that captures both. */
 function findResourceNames(text: string, pattern: RegExp): string[] {
-  return Array.from(text.matchAll(pattern), ([, type, name]) => `${type}/${name}`);
+  return Array.from(
+    text.matchAll(pattern),
+    ([, type, name]) => `${type}/${name}`,
+  );
 }
 
 function listResources(files: ProjectFiles, moduleName: string): string[] {
@@ -48,7 +52,9 @@ function checkModule(files: ProjectFiles, module: GradleModule): string[] {
 
   const pathPattern = new RegExp(`^android/${module.name}/src/.*\\.(kt|xml)$`);
   return listPaths(files, pathPattern).flatMap(filePath => {
-    const listMissing = filePath.endsWith('.kt') ? listMissingInKotlin : listMissingInXml;
+    const listMissing = filePath.endsWith('.kt')
+      ? listMissingInKotlin
+      : listMissingInXml;
     return listMissing(getText(files, filePath)).map(
       name => `${filePath}: missing resource ${name}`,
     );

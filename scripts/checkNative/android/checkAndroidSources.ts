@@ -10,7 +10,9 @@ const COMPONENT_PATTERN =
   /<(?:application|activity|provider|receiver|service)\s[^>]*android:name="(\.[\w.]+)"/g;
 
 function getPackageName(files: ProjectFiles, filePath: string): string {
-  return findCaptures(getText(files, filePath), /^package ([\w.]+)/gm).at(0) ?? '';
+  return (
+    findCaptures(getText(files, filePath), /^package ([\w.]+)/gm).at(0) ?? ''
+  );
 }
 
 function isInSourceSet(
@@ -31,7 +33,9 @@ function checkComponents(files: ProjectFiles, module: GradleModule): string[] {
   const classNames = listTypes(files, new RegExp(`^${directory}/.*\\.kt$`)).map(
     type => `${getPackageName(files, type.filePath)}.${type.name}`,
   );
-  const manifestPattern = new RegExp(`^${directory}/\\w+/AndroidManifest\\.xml$`);
+  const manifestPattern = new RegExp(
+    `^${directory}/\\w+/AndroidManifest\\.xml$`,
+  );
 
   return listPaths(files, manifestPattern).flatMap(manifestPath =>
     findCaptures(getText(files, manifestPath), COMPONENT_PATTERN)
@@ -49,7 +53,8 @@ export function checkAndroidSources(files: ProjectFiles): string[] {
   );
   return [
     ...orphanedPaths.map(
-      filePath => `${filePath}: not in its package directory of an included module`,
+      filePath =>
+        `${filePath}: not in its package directory of an included module`,
     ),
     ...modules.flatMap(module => checkComponents(files, module)),
   ];

@@ -9,12 +9,22 @@ export interface GradleModule {
 }
 
 export function readGradleModules(files: ProjectFiles): GradleModule[] {
-  return findCaptures(getText(files, 'android/settings.gradle'), /^include\b(.+)/gm)
+  return findCaptures(
+    getText(files, 'android/settings.gradle'),
+    /^include\b(.+)/gm,
+  )
     .flatMap(argumentList => findCaptures(argumentList, /:(\w+)/g))
     .map(name => {
       const script = getText(files, `android/${name}/build.gradle`);
       const [namespace] = findCaptures(script, /namespace[ =]+["']([\w.]+)/g);
-      const dependencyNames = findCaptures(script, /project\(["']:(\w+)["']\)/g);
-      return { name, namespace, visibleModuleNames: [name, ...dependencyNames] };
+      const dependencyNames = findCaptures(
+        script,
+        /project\(["']:(\w+)["']\)/g,
+      );
+      return {
+        name,
+        namespace,
+        visibleModuleNames: [name, ...dependencyNames],
+      };
     });
 }

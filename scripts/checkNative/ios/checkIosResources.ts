@@ -53,7 +53,9 @@ function listMissingAssets(files: ProjectFiles, target: XcodeTarget): string[] {
 
 function checkTarget(files: ProjectFiles, target: XcodeTarget): string[] {
   return [
-    ...listSettingPaths(target, PATH_SETTINGS).filter(filePath => !files.has(filePath)),
+    ...listSettingPaths(target, PATH_SETTINGS).filter(
+      filePath => !files.has(filePath),
+    ),
     ...listMissingFonts(files, target),
     ...listMissingAssets(files, target),
   ].map(name => `ios/${target.name}: missing resource ${name}`);

@@ -9,11 +9,16 @@ const IDENTIFIER_RULE = {
 };
 
 /** The sources in the target's directory, and the shared ones whose types it uses. */
-function listRequiredSources(files: ProjectFiles, target: XcodeTarget): string[] {
+function listRequiredSources(
+  files: ProjectFiles,
+  target: XcodeTarget,
+): string[] {
   const identifiers = new Set(
     target.sourcePaths
       .filter(filePath => filePath.endsWith('.swift'))
-      .flatMap(filePath => parseSource(files, filePath).findAll(IDENTIFIER_RULE))
+      .flatMap(filePath =>
+        parseSource(files, filePath).findAll(IDENTIFIER_RULE),
+      )
       .map(node => node.text()),
   );
   const sharedPaths = listTypes(files, SHARED_SOURCE_PATTERN)
@@ -23,7 +28,10 @@ function listRequiredSources(files: ProjectFiles, target: XcodeTarget): string[]
   return [...listPaths(files, ownPattern), ...new Set(sharedPaths)];
 }
 
-function listRequiredResources(files: ProjectFiles, target: XcodeTarget): string[] {
+function listRequiredResources(
+  files: ProjectFiles,
+  target: XcodeTarget,
+): string[] {
   const resourcePattern = new RegExp(
     `^(ios/${target.name}/.*\\.(?:xcassets|storyboard|xcprivacy))`,
     'gm',

@@ -1,6 +1,10 @@
 import { findCaptures } from '../findCaptures';
 import { getText, hasPath, type ProjectFiles } from '../projectFiles';
-import { PBXPROJ_PATH, readXcodeProject, resolveFilePaths } from './xcodeProject';
+import {
+  PBXPROJ_PATH,
+  readXcodeProject,
+  resolveFilePaths,
+} from './xcodeProject';
 
 const OBJECT_ID_PATTERN = /\b([0-9A-F]{24})\b/g;
 

@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { parse } from '@bacons/xcode/json';
+import path from 'node:path';
 
 import { getText, type ProjectFiles } from '../projectFiles';
 
