@@ -56,6 +56,14 @@ test('unreadable database', async ({ preview }) => {
     window.fakePhone.database.replaceFile(new Uint8Array(4096).fill(1)),
   );
   await preview.pressPanelButton('Relaunch');
+  await preview.waitForText(/on this phone is damaged/);
+  await captureState(preview, 'lock-corrupt-database');
+
+  await preview.page.evaluate(() =>
+    window.fakePhone.database.replaceFile(null),
+  );
+  await preview.setPanelCheckbox('Storage full', true);
+  await preview.pressPanelButton('Relaunch');
   await preview.waitForText('Couldn’t open your codes');
   await captureState(preview, 'lock-storage-error');
 });

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 const MIN_SCALED_WINDOW_WIDTH = 220;
 
-/** Omitted when enlarged text needs its width to avoid breaks within words. */
+/** Nonessential content, omitted when enlarged text needs its space. */
 export function OptionalContent({ children }: PropsWithChildren): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   if (width / fontScale < MIN_SCALED_WINDOW_WIDTH) {

@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 
+import { isCorruptionError } from '../core/vault/isCorruptionError';
 import { NewerDatabaseError } from '../core/vault/migrateDatabase';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useRuntime } from '../hooks/useRuntime';
@@ -31,6 +32,9 @@ LockContext.displayName = 'LockContext';
 function classifyUnlockError(error: unknown): UnlockFailure {
   if (error instanceof KeychainError) {
     return error.reason;
+  }
+  if (isCorruptionError(error)) {
+    return 'corruptDatabase';
   }
   return error instanceof NewerDatabaseError ? 'newerDatabase' : 'storage';
 }

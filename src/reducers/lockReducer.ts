@@ -3,7 +3,10 @@ import type {
   KeychainErrorReason,
 } from '../services/Keychain';
 
-export type UnlockFailure = KeychainErrorReason | 'newerDatabase' | 'storage';
+export type UnlockFailure =
+  KeychainErrorReason | 'corruptDatabase' | 'newerDatabase' | 'storage';
+
+export type RecoveryFailure = 'unavailable' | 'corruptDatabase';
 
 export interface LockState {
   status: 'locked' | 'prompting' | 'unlocked';
@@ -31,6 +34,13 @@ export const INITIAL_LOCK_STATE: LockState = {
   isAutoPromptAllowed: true,
   areScreensMounted: false,
 };
+
+/** These failures lead to the recovery screen instead of a notice. */
+export function isRecoveryFailure(
+  failure: UnlockFailure | null,
+): failure is RecoveryFailure {
+  return failure === 'unavailable' || failure === 'corruptDatabase';
+}
 
 export function lockReducer(state: LockState, action: LockAction): LockState {
   switch (action.type) {

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CountdownRing } from '../../components/CountdownRing';
 import { IconButton } from '../../components/IconButton';
+import { OptionalContent } from '../../components/OptionalContent';
 import { Rings } from '../../components/Rings';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
@@ -69,12 +70,14 @@ export default function LargeCodeScreen({
       </View>
       <ScreenScrollView>
         <View className='grow justify-center gap-1'>
-          <Text
-            variant='overline'
-            color='black'
-            className='text-center opacity-75'>
-            {place?.name}
-          </Text>
+          <OptionalContent>
+            <Text
+              variant='overline'
+              color='black'
+              className='text-center opacity-75'>
+              {place?.name}
+            </Text>
+          </OptionalContent>
           <Text
             role='heading'
             variant='heading'

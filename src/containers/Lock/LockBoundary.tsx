@@ -6,6 +6,7 @@ import { SheetHost } from '../../components/SheetHost';
 import { hideToast } from '../../components/toast';
 import { ToastHost } from '../../components/ToastHost';
 import { useLock } from '../../reducers/LockProvider';
+import { isRecoveryFailure } from '../../reducers/lockReducer';
 import LockScreen from './LockScreen';
 import RecoveryScreen from './RecoveryScreen';
 
@@ -32,7 +33,11 @@ export function LockBoundary({ children }: PropsWithChildren): ReactNode {
       {isLocked && (
         <View className='absolute inset-0'>
           <SheetHost>
-            {failure === 'unavailable' ? <RecoveryScreen /> : <LockScreen />}
+            {isRecoveryFailure(failure) ? (
+              <RecoveryScreen failure={failure} />
+            ) : (
+              <LockScreen />
+            )}
           </SheetHost>
         </View>
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
+import { OptionalContent } from '../../components/OptionalContent';
 import { Rings } from '../../components/Rings';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
@@ -46,20 +47,24 @@ export default function LockScreen(): ReactNode {
           <Text role='heading' variant='brand' color='black'>
             {t('common.appName')}
           </Text>
-          <Text color='black' className='text-center'>
-            {t('lock.tagline')}
-          </Text>
+          <OptionalContent>
+            <Text color='black' className='text-center'>
+              {t('lock.tagline')}
+            </Text>
+          </OptionalContent>
         </View>
         {notice && <LockNotice notice={notice} />}
       </ScrollView>
       <ScreenFooter isTransparent>
         <UnlockButton isFirstRun={isFirstRun} />
-        <View className='flex-row items-center justify-center gap-1.5 py-1'>
-          <Icon icon={Lock} size={14} color='black' />
-          <Text variant='label' color='black' className='shrink'>
-            {t('lock.encrypted')}
-          </Text>
-        </View>
+        <OptionalContent>
+          <View className='flex-row items-center justify-center gap-1.5 py-1'>
+            <Icon icon={Lock} size={14} color='black' />
+            <Text variant='label' color='black' className='shrink'>
+              {t('lock.encrypted')}
+            </Text>
+          </View>
+        </OptionalContent>
       </ScreenFooter>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { StatusBar } from 'react-native';
 import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -17,11 +18,16 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { useLock } from '../../reducers/LockProvider';
+import type { RecoveryFailure } from '../../reducers/lockReducer';
 import { useTheme } from '../../reducers/ThemeProvider';
 import KeyLossRestoreScreen from '../Backup/KeyLossRestoreScreen';
 
-/** Shown when ciphertext exists and its key cannot be read. */
-export default function RecoveryScreen(): ReactNode {
+/** Shown when the database is corrupt, or its key cannot be read. */
+export default function RecoveryScreen({
+  failure,
+}: {
+  failure: RecoveryFailure;
+}): ReactNode {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const runtime = useRuntime();
@@ -44,9 +50,9 @@ export default function RecoveryScreen(): ReactNode {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ScreenScrollView>
         <EmptyState
-          icon={KeyRound}
+          icon={failure === 'unavailable' ? KeyRound : TriangleAlert}
           title={t('lock.recovery.title')}
-          message={t('lock.recovery.message')}
+          message={t(`lock.recovery.messages.${failure}`)}
         />
       </ScreenScrollView>
       <ScreenFooter>

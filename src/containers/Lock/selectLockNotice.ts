@@ -1,7 +1,12 @@
-import type { LockState, UnlockFailure } from '../../reducers/lockReducer';
+import {
+  isRecoveryFailure,
+  type LockState,
+  type RecoveryFailure,
+  type UnlockFailure,
+} from '../../reducers/lockReducer';
 
 export type LockNoticeName =
-  | Exclude<UnlockFailure, 'cancelled' | 'unavailable'>
+  | Exclude<UnlockFailure, 'cancelled' | RecoveryFailure>
   | 'noScreenLock'
   | 'passcodeOnly'
   | 'firstRun';
@@ -14,7 +19,7 @@ export function selectLockNotice(
   if (authenticationMethod === 'none') {
     return 'noScreenLock';
   }
-  if (failure && failure !== 'cancelled' && failure !== 'unavailable') {
+  if (failure && failure !== 'cancelled' && !isRecoveryFailure(failure)) {
     return failure;
   }
   if (authenticationMethod === 'passcode') {

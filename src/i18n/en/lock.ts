@@ -48,8 +48,12 @@ export const lock = {
   },
   recovery: {
     title: 'Can’t open your codes',
-    message:
-      'This phone’s key isn’t available. That can happen after the screen lock is removed. Nothing has been deleted.',
+    messages: {
+      unavailable:
+        'This phone’s key isn’t available. That can happen after the screen lock is removed. Nothing has been deleted.',
+      corruptDatabase:
+        'The data saved on this phone is damaged. Restore a backup, or start over and turn on sync if you use it.',
+    },
     restoreBackup: 'Restore a backup',
     startOver: 'Start over',
     startOverTitle: 'Start over with no codes?',

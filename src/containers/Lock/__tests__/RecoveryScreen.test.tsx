@@ -82,3 +82,25 @@ describe('Start over', () => {
     });
   });
 });
+
+describe('with a corrupt database file', () => {
+  async function renderAppWithCorruptFile() {
+    const phone = await createUnlockedPhone({ places: [buildPlace()] });
+    phone.database.replaceFile(new Uint8Array(4096).fill(1));
+    await renderApp(phone);
+  }
+
+  it('says that the data is damaged', async () => {
+    await renderAppWithCorruptFile();
+
+    expect(screen.getByText(/on this phone is damaged/)).toBeOnTheScreen();
+  });
+
+  it('opens an empty list after Start over', async () => {
+    await renderAppWithCorruptFile();
+
+    await confirmStartOver();
+
+    expect(screen.getByText('Add your first code')).toBeOnTheScreen();
+  });
+});
