@@ -86,7 +86,8 @@ describe('Start over', () => {
 describe('with a corrupt database file', () => {
   async function renderAppWithCorruptFile() {
     const phone = await createUnlockedPhone({ places: [buildPlace()] });
-    phone.database.replaceFile(new Uint8Array(4096).fill(1));
+    // Overwrites every page after the first, which holds the schema.
+    phone.database.replaceFile(phone.database.flushFile().fill(1, 4096));
     await renderApp(phone);
   }
 
