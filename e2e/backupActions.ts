@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Preview } from './Preview';
 
+type BackupFile = Parameters<FileChooser['setFiles']>[0];
+
 const PASSPHRASE = 'correct horse battery';
 
 export async function openBackupScreen(preview: Preview) {
@@ -29,10 +31,7 @@ export async function saveBackupFile(preview: Preview) {
   };
 }
 
-export async function chooseBackupFile(
-  preview: Preview,
-  file: Parameters<FileChooser['setFiles']>[0],
-) {
+export async function chooseBackupFile(preview: Preview, file: BackupFile) {
   const fileChooser = preview.page.waitForEvent('filechooser');
   await preview.pressButton('Choose backup file');
   await (await fileChooser).setFiles(file);
@@ -44,4 +43,16 @@ export async function submitPassphrase(
 ) {
   await preview.typeText('Passphrase', passphrase);
   await preview.pressButton('Open backup');
+}
+
+/** Loses the keys, then restores the sample places up to the confirmation. */
+export async function openKeyLossConfirmation(
+  preview: Preview,
+  file: BackupFile,
+) {
+  await preview.pressPanelButton('Lose the keys');
+  await preview.pressButton('Restore a backup');
+  await chooseBackupFile(preview, file);
+  await submitPassphrase(preview);
+  await preview.pressButton('Restore 5 places');
 }

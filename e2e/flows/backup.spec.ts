@@ -1,21 +1,11 @@
-import {
-  chooseBackupFile,
-  saveBackupFile,
-  submitPassphrase,
-} from '../backupActions';
+import { openKeyLossConfirmation, saveBackupFile } from '../backupActions';
 import { expect, test } from '../fixtures';
 
 test('reminders fire again after a lost key and a restore', async ({
   preview,
 }) => {
   const { panel, phone } = preview;
-  const file = await saveBackupFile(preview);
-
-  await preview.pressPanelButton('Lose the keys');
-  await preview.pressButton('Restore a backup');
-  await chooseBackupFile(preview, file);
-  await submitPassphrase(preview);
-  await preview.pressButton('Restore 5 places');
+  await openKeyLossConfirmation(preview, await saveBackupFile(preview));
   await preview.pressButton('Restore');
   await expect(phone.getByText('Backup restored.')).toBeVisible();
 

@@ -1,6 +1,7 @@
 import {
   chooseBackupFile,
   openBackupScreen,
+  openKeyLossConfirmation,
   saveBackupFile,
   submitBackupForm,
   submitPassphrase,
@@ -102,12 +103,7 @@ test('restore of a deleted place', async ({ preview }) => {
 });
 
 test('restore after key loss', async ({ preview }) => {
-  const file = await saveBackupFile(preview);
-  await preview.pressPanelButton('Lose the keys');
-  await preview.pressButton('Restore a backup');
-  await chooseBackupFile(preview, file);
-  await submitPassphrase(preview);
-  await preview.pressButton('Restore 5 places');
+  await openKeyLossConfirmation(preview, await saveBackupFile(preview));
   await captureAllSizes(preview, 'restore-key-loss');
 });
 
