@@ -120,9 +120,7 @@ export class VaultLock {
     const { database } = this.services;
     try {
       migrateDatabase(database);
-      return (
-        readKeyVersion(this.services) !== null || hasStoredRecords(database)
-      );
+      return hasStoredRecords(database);
     } catch (error) {
       if (isCorruptionError(error)) {
         return true;
