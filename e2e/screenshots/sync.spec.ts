@@ -101,6 +101,12 @@ test('sync failures', async ({ preview }) => {
   await preview.selectPanelOption('Cloud account', 'Account B');
   await captureState(preview, 'sync-missing-key');
 
+  await preview.page.evaluate(() =>
+    window.fakePhone.syncedKeychain.writeSyncSecret(new Uint8Array(20)),
+  );
+  await preview.pressButton('Try again');
+  await captureState(preview, 'sync-changed-key');
+
   await preview.pressButton('Back');
   await preview.pressPanelButton('Leave');
   await captureAllSizes(preview, 'sync-banner-failed');

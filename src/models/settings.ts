@@ -11,6 +11,8 @@ export type SortOrder = 'distance' | 'name';
 export interface Settings {
   isPlus: boolean;
   syncOn: boolean;
+  /** Identifies the `syncSecret` that the user accepted on this phone. */
+  syncSecretHash: string | null;
   lastSyncAt: string | null;
   iconId: IconId;
   tintId: TintId;
@@ -25,6 +27,7 @@ export interface Settings {
 export const DEFAULT_SETTINGS: Settings = {
   isPlus: false,
   syncOn: false,
+  syncSecretHash: null,
   lastSyncAt: null,
   iconId: 1,
   tintId: 1,

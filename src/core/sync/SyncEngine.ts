@@ -26,7 +26,8 @@ export class SyncEngine {
   readonly queue: SyncQueue;
   private readonly scheduler: RunScheduler;
   private session: SyncSession | null = null;
-  private isEnabled = false;
+  /** Null while sync is off. */
+  private secretHash: string | null = null;
 
   constructor(
     private readonly services: EngineServices,
@@ -60,8 +61,12 @@ export class SyncEngine {
     this.session = null;
     this.scheduler.resetBackoff();
     this.activity.setValue(IDLE_ACTIVITY);
-    if (this.isEnabled && this.state.vault.isUnlocked()) {
-      this.session = new SyncSession(this.services, this.state.vault);
+    if (this.secretHash !== null && this.state.vault.isUnlocked()) {
+      this.session = new SyncSession(
+        this.services,
+        this.state.vault,
+        this.secretHash,
+      );
       // A message only makes a run start sooner, so sync works without any.
       this.services.pushGateway?.register().catch(() => undefined);
       this.scheduler.scheduleRun();
@@ -74,20 +79,20 @@ export class SyncEngine {
   }
 
   private applySettings(): void {
-    const { isPlus, syncOn } = this.state.settings.getValue();
-    const isEnabled = isPlus && syncOn;
-    if (isEnabled === this.isEnabled) {
+    const { isPlus, syncOn, syncSecretHash } = this.state.settings.getValue();
+    const secretHash = isPlus && syncOn ? syncSecretHash : null;
+    if (secretHash === this.secretHash) {
       return;
     }
-    this.isEnabled = isEnabled;
+    this.secretHash = secretHash;
     this.restartSession();
-    if (!isEnabled) {
+    if (secretHash === null) {
       this.queue.removeAllIds();
     }
   }
 
   private handleVaultEvent(event: VaultEvent): void {
-    if (!this.isEnabled) {
+    if (this.secretHash === null) {
       return;
     }
     if (event.type !== 'committed') {

@@ -3,6 +3,7 @@ import type { Services } from '../../services/Services';
 import { TaskQueue } from '../events/TaskQueue';
 import type { Vault } from '../vault/Vault';
 import { RequestPool } from './RequestPool';
+import { hashSyncSecret } from './syncKey';
 import { SyncPlanner } from './SyncPlanner';
 import { SyncRun, type RunOptions } from './SyncRun';
 import type { SyncReport, SyncResult } from './syncStatus';
@@ -26,6 +27,7 @@ export class SyncSession {
   constructor(
     private readonly services: SessionServices,
     private readonly vault: Vault,
+    private readonly acceptedSecretHash: string,
   ) {
     this.planner = new SyncPlanner(vault);
   }
@@ -49,15 +51,19 @@ export class SyncSession {
 
   /** Never rejects. */
   async syncRecords(options: RunOptions): Promise<SyncResult> {
-    const { network, syncedKeychain } = this.services;
+    const { cryptography, network, syncedKeychain } = this.services;
     try {
       if (!(await syncedKeychain.isCloudAvailable().catch(() => false))) {
         return { outcome: 'failed', failure: 'signedOut' };
       }
-      // Another device can replace the secret at any time.
       const secret = await syncedKeychain.readSyncSecret().catch(() => null);
       if (secret === null) {
         return { outcome: 'failed', failure: 'missingKey' };
+      }
+      // Another device can replace the secret, and so can a sign-in to another
+      // person's cloud account, whose devices would then receive every code.
+      if (hashSyncSecret(cryptography, secret) !== this.acceptedSecretHash) {
+        return { outcome: 'failed', failure: 'changedKey' };
       }
       if (!(await network.isConnected())) {
         return { outcome: 'failed', failure: 'offline' };

@@ -1,4 +1,4 @@
-import { base32crockford } from '@scure/base';
+import { base32crockford, hex } from '@scure/base';
 
 import type { Cryptography } from '../../services/Cryptography';
 
@@ -15,6 +15,13 @@ const ALPHABET_PATTERN = /^[0-9A-HJKMNP-TV-Z]*$/;
 type SyncKeyError = 'character' | 'tooShort' | 'tooLong' | 'checksum';
 
 type ParsedSyncKey = { secret: Uint8Array } | { error: SyncKeyError };
+
+export function hashSyncSecret(
+  cryptography: Cryptography,
+  secret: Uint8Array,
+): string {
+  return hex.encode(cryptography.computeSha256(secret));
+}
 
 /** Returns 8 groups of Crockford base32 and a checksum group. */
 export function formatSyncKey(

@@ -1,21 +1,30 @@
+import type { Settings } from '../../models/settings';
+import type { Cryptography } from '../../services/Cryptography';
 import type { Services } from '../../services/Services';
 import type { Runtime } from '../Runtime';
-import { SYNC_SECRET_BYTE_COUNT } from './syncKey';
+import { hashSyncSecret, SYNC_SECRET_BYTE_COUNT } from './syncKey';
 
 type SetupServices = Pick<Services, 'cryptography' | 'syncedKeychain'>;
 
 /** A null `lastSyncAt` shows "Sync pending" until the first run finishes. */
-const ENABLED_SETTINGS = { syncOn: true, lastSyncAt: null };
+function buildEnabledSettings(
+  cryptography: Cryptography,
+  secret: Uint8Array,
+): Partial<Settings> {
+  const syncSecretHash = hashSyncSecret(cryptography, secret);
+  return { syncOn: true, syncSecretHash, lastSyncAt: null };
+}
 
 /** Turns sync on if the synced keychain has a secret. Resolves whether it has. */
 export async function enableSyncWithStoredSecret(
-  { syncedKeychain }: Pick<Services, 'syncedKeychain'>,
+  { cryptography, syncedKeychain }: SetupServices,
   { settings }: Pick<Runtime, 'settings'>,
 ): Promise<boolean> {
-  if ((await syncedKeychain.readSyncSecret()) === null) {
+  const secret = await syncedKeychain.readSyncSecret();
+  if (secret === null) {
     return false;
   }
-  await settings.updateSettings(ENABLED_SETTINGS);
+  await settings.updateSettings(buildEnabledSettings(cryptography, secret));
   return true;
 }
 
@@ -32,11 +41,11 @@ export async function enableSync(
 
 /** Turns sync on with `secret`, which replaces the synced keychain's. */
 export async function enableSyncWithSecret(
-  { syncedKeychain }: Pick<Services, 'syncedKeychain'>,
+  { cryptography, syncedKeychain }: SetupServices,
   { settings, sync }: Pick<Runtime, 'settings' | 'sync'>,
   secret: Uint8Array,
 ): Promise<void> {
   await syncedKeychain.writeSyncSecret(secret);
   sync.restartSession();
-  await settings.updateSettings(ENABLED_SETTINGS);
+  await settings.updateSettings(buildEnabledSettings(cryptography, secret));
 }

@@ -1,12 +1,13 @@
 import type { Settings } from '../../models/settings';
 import type { RevisionKey } from './remoteId';
 
-type SyncFailure =
+export type SyncFailure =
   | 'offline'
   | 'unreachable'
   | 'refused'
   | 'signedOut'
   | 'missingKey'
+  | 'changedKey'
   | 'storage';
 
 export interface SyncProgress {

@@ -51,6 +51,12 @@ export const sync = {
       message:
         'Enter the key from another device, or turn sync off and on to make a new one.',
     },
+    changedKey: {
+      title: 'The sync key changed',
+      message:
+        'Another device set a new key, or this phone is in a different cloud account. If you continue, that account’s devices get your codes.',
+      action: 'Sync with the new key',
+    },
     storage: {
       title: 'Couldn’t save incoming changes',
       message: 'Free up some storage and try again.',

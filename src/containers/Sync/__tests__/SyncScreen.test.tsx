@@ -190,3 +190,29 @@ it('reports a remote record that it cannot read', async () => {
 
   expect(screen.getByText('1 synced item couldn’t be read')).toBeOnTheScreen();
 });
+
+describe('a changed sync key', () => {
+  async function renderChangedKey() {
+    const phone = await renderSyncScreen(await createFirstPhone());
+    await phone.syncedKeychain.writeSyncSecret(new Uint8Array(20));
+    await pressButton('Sync now');
+    return phone;
+  }
+
+  it('is accepted after a prompt', async () => {
+    await renderChangedKey();
+
+    await pressButton('Sync with the new key');
+
+    expect(screen.queryByText('The sync key changed')).not.toBeOnTheScreen();
+  });
+
+  it('keeps sync paused when the prompt is cancelled', async () => {
+    const phone = await renderChangedKey();
+    phone.keychain.nextPromptResult.setValue('cancelled');
+
+    await pressButton('Sync with the new key');
+
+    expect(screen.queryByText('The sync key changed')).toBeOnTheScreen();
+  });
+});

@@ -8,13 +8,13 @@ import { useServices } from '../../../hooks/useServices';
 import { useStoreValue } from '../../../hooks/useStoreValue';
 import { SyncKeyCard } from './SyncKeyCard';
 
-/** The sync key and how to use it. Renders nothing while the key is missing. */
+/** The sync key and how to use it. Renders nothing without an accepted key. */
 export function SyncKeySection(): ReactNode {
   const { t } = useTranslation();
   const { platform } = useServices().config;
   const { failure } = useStoreValue(useRuntime().sync.activity);
 
-  if (failure === 'missingKey') {
+  if (failure === 'missingKey' || failure === 'changedKey') {
     return null;
   }
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { listSkippedRevisions } from '../../../core/sync/syncStatus';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useStoreValue } from '../../../hooks/useStoreValue';
+import { SyncFailureBanner } from './SyncFailureBanner';
 
 /** Explains why the last run failed, or what it had to skip. */
 export function SyncNotices(): ReactNode {
@@ -16,14 +16,7 @@ export function SyncNotices(): ReactNode {
 
   return (
     <>
-      {failure && (
-        <Banner
-          tone={failure === 'offline' ? 'neutral' : 'warning'}
-          icon={failure === 'offline' ? CloudOff : undefined}
-          title={t(`sync.failures.${failure}.title`)}
-          message={t(`sync.failures.${failure}.message`)}
-        />
-      )}
+      {failure && <SyncFailureBanner failure={failure} />}
       {skippedCount > 0 && (
         <Banner
           title={t('sync.unreadable.title', { count: skippedCount })}

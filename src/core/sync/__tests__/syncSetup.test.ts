@@ -10,7 +10,11 @@ import {
   replaceCode,
   syncPhones,
 } from '../../../../test/support/syncPhones';
-import { enableSync, enableSyncWithSecret } from '../syncSetup';
+import {
+  enableSync,
+  enableSyncWithSecret,
+  enableSyncWithStoredSecret,
+} from '../syncSetup';
 
 const GYM = buildPlace({ name: 'Gym', codes: [{ value: '1111' }] });
 const OFFICE = buildPlace({ name: 'Office', codes: [{ value: '2222' }] });
@@ -50,10 +54,21 @@ it('shares nothing between phones with different secrets', async () => {
   expect(listCodesByPlace(phoneB)).toEqual({ Office: ['2222'] });
 });
 
-it('merges two phones once the keychain converges on one of their secrets', async () => {
+it('shares nothing after a sign-in to another cloud account', async () => {
   const [phoneA, phoneB] = await createUnlinkedPair();
 
   phoneB.syncedKeychain.accountName.setValue('Account A');
+  await syncPhones(phoneB, phoneA);
+
+  expect(listCodesByPlace(phoneA)).toEqual({ Gym: ['1111'] });
+  expect(listCodesByPlace(phoneB)).toEqual({ Office: ['2222'] });
+});
+
+it('merges two phones once a changed secret is accepted', async () => {
+  const [phoneA, phoneB] = await createUnlinkedPair();
+  phoneB.syncedKeychain.accountName.setValue('Account A');
+
+  await enableSyncWithStoredSecret(phoneB, getRuntime(phoneB));
   await syncPhones(phoneB, phoneA);
 
   expect(listCodesByPlace(phoneA)).toEqual(MERGED_CODES);
