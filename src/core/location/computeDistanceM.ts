@@ -1,9 +1,8 @@
-import { getDistance } from 'geolib';
+import computeHaversineDistance from 'haversine-distance';
 
 import type { Coordinates } from '../../models/coordinates';
 
-const PRECISION_M = 0.1;
-
+/** Runs per place on each ranking, where geolib's input parsing is too slow. */
 export function computeDistanceM(from: Coordinates, to: Coordinates): number {
-  return getDistance(from, to, PRECISION_M);
+  return computeHaversineDistance(from, to);
 }
